@@ -23,6 +23,9 @@ export interface ListingItem {
   content?: ArticleContent;
 }
 
+/** Starts the URL fragment that identifies an item without a page of its own within its listing. */
+export const INLINE_ITEM_FRAGMENT_PREFIX = '#item-';
+
 /** The part of a site that a listing belongs to. */
 export const SOURCE_SECTIONS = ['news', 'education', 'referee'] as const;
 export type SourceSection = (typeof SOURCE_SECTIONS)[number];

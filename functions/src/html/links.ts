@@ -1,0 +1,33 @@
+import type { CheerioAPI } from 'cheerio';
+import type { Element } from 'domhandler';
+import { getInlineText } from './text';
+
+export interface Link {
+  url: string;
+  text: string;
+  element: Element;
+}
+
+/** Returns the absolute http(s) URL of `href`, or `undefined` for another scheme or a same-page anchor. */
+export function resolveUrl(href: string | undefined, baseUrl: string): string | undefined {
+  const reference = href?.trim();
+  // `#/path` and `#!path` are routes of a single-page application.
+  if (!reference || /^#(?![/!].)/.test(reference)) return undefined;
+  const url = URL.parse(reference, baseUrl);
+  return url?.protocol === 'http:' || url?.protocol === 'https:' ? url.href : undefined;
+}
+
+export function getBaseUrl($: CheerioAPI, pageUrl: string): string {
+  return resolveUrl($('base[href]').attr('href'), pageUrl) ?? pageUrl;
+}
+
+/** Returns every `<a>` that leads to an http(s) URL, in document order. */
+export function extractLinks($: CheerioAPI, pageUrl: string): Link[] {
+  const baseUrl = getBaseUrl($, pageUrl);
+  return $('a[href]')
+    .toArray()
+    .flatMap((element) => {
+      const url = resolveUrl(element.attribs.href, baseUrl);
+      return url ? [{ url, text: getInlineText(element), element }] : [];
+    });
+}
