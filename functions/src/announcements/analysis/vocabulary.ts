@@ -1,0 +1,76 @@
+import { joinPatterns } from '../../text/patterns';
+
+// Every pattern in this directory is matched against folded text: lower case, without diacritics.
+
+export const REFEREE = joinPatterns(
+  // Not "muhakeme", "hakemli dergi" or "tüketici hakem heyeti".
+  /(?<!mu|tuketici )hakem(?!li\b)/,
+  /\b(?:gozlemci|gozetmen|juri|komiser|degerlendirici|kontrolor|istatistikci)/,
+  /\b(?:mhk|mhgk|ihk|bhk)\b/,
+  /\b(?:musabaka|mac|yaris|yarisma|masa|saha|teknik|istatistik) gorevli/,
+  /\b(?:teknik delege|(?:musabaka|turnuva|yaris) direktor|(?:musabaka|mac) temsilci)/,
+  /\b(?:referee|umpire|judge|arbiter|steward|technical official)/,
+);
+
+export const COACH = joinPatterns(
+  // With its common misspellings. "Antrenörümüz" is news about one person.
+  /ant(?:i?r[aeo]|e|er)no?r(?!umuz)/,
+  /(?<!hakem |gozlemci )\b(?:bas)?(?:egitmen|egitici(?:si|ler|lik| egitim)|ogretici(?:si|ler|lik| kurs))/,
+  /\b(?:teknik direktor(?!umuz)|teknik sorumlu|teknik adam|calistirici|kondisyoner|monitor(?:luk)? kurs)/,
+  /\b(?:coach|instructor|pro lisans|uefa (?:pro|[abc]) (?:lisans|kurs)|grassroots [cd]\b)/,
+);
+
+/** People and certificates that have courses, exams and renewals of their own. */
+export const OTHER_AUDIENCE = joinPatterns(
+  /\b(?:sporcu|kulup|kulub|veli|ogrenci|yonetici|personel|il temsilci|gonullu|medya|basin)/,
+  /\b(?:pilot|dalici|brove|izci|lider|rehberli|cankurtaran|masor|ilk ?yardim|doping)/,
+  /(?<!')\b(?:dan|dang|duan|khan|kyu|gup|pum|poom)\b|\bkusak|\bkemer sinav/,
+  /\b(?:milli takim|kafile|pasaport|schengen|konsolosl)/,
+);
+
+/** Subjects that stay general whoever they name. */
+export const GENERAL_SUBJECT = joinPatterns(
+  /\b(?:genel kurul|mali kurul|delege liste)/,
+  /\b(?:vefat|bas ?sagligi|taziye|aci kaybimiz|hayatini kaybet|kaybettik)/,
+);
+
+export const COURSE = joinPatterns(
+  /\b(?:kurs(?!un\b)|yetistirme|sertifika(?:syon)? program|course\b)/,
+  /\begitim(?!ci| (?:talimat|yonetmeli|yonerge|kurul|merkez|ogretim|ve egitmenlik|kamp))/,
+);
+
+/** "İlk sınavında" is sports news. */
+export const EXAM = /(?<!ilk |zorlu )\b(?:sinav(?!inda)|butunleme)/;
+
+export const SEMINAR = joinPatterns(
+  /semi?ner|\bseminar|\bsemin?\.\.\./,
+  /\b(?:calistay|webinar|klini[kg]|clinic|panel|konferans|sempozyum|forum|atolye|workshop)/,
+  /\b(?:gelisim|uyum|guncelleme|yenileme|tazeleme|hizmet ?ici) (?:egitim|kurs|program|gun)/,
+);
+
+export const RENEWAL = joinPatterns(
+  // Not "revize", and not a qualification: "olimpiyat vizesi".
+  /(?<!(?:olimpiyat|final|sampiyonasi|kupasi|oyunlari) )\bvize/,
+  /\b(?:lisans|belge|kart|kokart)\w* (?:yenile|guncelle|islem|basvuru)/,
+);
+
+export const PROMOTION = joinPatterns(
+  /\b(?:terfi|denkli[kg]|intibak)/,
+  /\b(?:kademe|derece|kategori|klasman|seviye)\w* (?:yuksel|atlama|gecis|ilerleme)/,
+);
+
+export const RULES_OF_PLAY = joinPatterns(
+  /\b(?:oyun|yaris|yarisma|musabaka|teknik|puanlama|degerlendirme) kural/,
+  /\bkural(?:lar)? (?:kita[bp]|degisik|guncelle|yorum|ozet|aciklama|yenilik)/,
+  /\bkurallar\w* (?:\S+ ){0,3}(?:degis|guncel|yenilen|yayi[mn]lan|yururlu|turkce|revize|duzenleme)/,
+  /\b(?:yeni|guncel|guncellenen|degisen|uluslararasi|20\d\d) (?:\S+ ){0,2}kural/,
+  /\b(?:resmi yorum|rule ?book|code of points)/,
+  /\b(?:musabaka|yarisma) talimati\w* (?:degis|guncel|yenilen|yururlu)/,
+);
+
+/** Rules that are not about play, or that hold for one event only. */
+export const OTHER_RULES = joinPatterns(
+  /doping|\bwada\b/,
+  /\b(?:katilim|basvuru|kayit|secme|secim|transfer|lisans|etik|disiplin|konaklama|kamp|gizlilik) kural/,
+  /\b(?:sampiyonasi|kupasi|ligi|turnuvasi) (?:musabaka|yarisma) talimat/,
+);
