@@ -1,3 +1,5 @@
+import { INLINE_ITEM_FRAGMENT_PREFIX } from '../announcements/article';
+
 const TRACKING_PARAMETER =
   /^(utm_.*|mc_[ce]id|[fg]b?clid|[yd]clid|msclkid|igshid|_g[al]|phpsessid|jsessionid)$/i;
 const SESSION_PATH_PARAMETER = /;jsessionid=[^/]*/i;
@@ -13,7 +15,7 @@ function normalizeEscape(escape: string): string {
 
 /**
  * Returns one string for all spellings of an absolute URL: scheme, `www`, trailing slash, percent-encoding,
- * parameter order, tracking parameters and fragment. The result is an identity key. Do not request it.
+ * parameter order, tracking parameters and anchors. The result is an identity key. Do not request it.
  */
 export function canonicalizeUrl(url: string): string {
   const { host, pathname, searchParams, hash } = new URL(url);
@@ -28,5 +30,6 @@ export function canonicalizeUrl(url: string): string {
   );
   parameters.sort();
   const query = parameters.size > 0 ? `?${parameters.toString()}` : '';
-  return `https://${host.replace(/^www\./, '')}/${path}${query}${ROUTE_FRAGMENT.test(hash) ? hash : ''}`;
+  const fragment = ROUTE_FRAGMENT.test(hash) || hash.startsWith(INLINE_ITEM_FRAGMENT_PREFIX) ? hash : '';
+  return `https://${host.replace(/^www\./, '')}/${path}${query}${fragment}`;
 }

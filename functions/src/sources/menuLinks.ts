@@ -1,0 +1,88 @@
+import type { CheerioAPI } from 'cheerio';
+import { foldText } from '../../../domain/turkishText';
+import type { SourceSection } from '../announcements/article';
+import { extractLinks, type Link } from '../html/links';
+import { getInlineText } from '../html/text';
+import { canonicalizeUrl } from './canonicalUrl';
+
+/** A `listing` label names a list of announcements. A `section` label can also lead to a static page. */
+export type MenuLinkKind = 'listing' | 'section' | 'documents' | 'calendar';
+
+export interface MenuLink {
+  url: string;
+  kind: MenuLinkKind;
+  section: SourceSection;
+}
+
+/** A longer label is the title of an announcement. */
+const MAX_LABEL_WORD_COUNT = 6;
+
+/** The first rule that matches the folded label wins. Plural nouns tell an index page from a single item. */
+const LABEL_RULES: [MenuLinkKind, RegExp][] = [
+  ['listing', /\b(duyurular|haberler|kurslar|seminerler|atamalar|gorevlendirmeler)(i|imiz)?$/],
+  ['listing', /^(duyuru|haber|guncel|blog)( arsivi)?$/],
+  ['section', /^(egitim|antrenor|hakem)(ler|lik|luk)?( (egitimi|egitimleri|dairesi|kurulu|kosesi|mhg?k))?$/],
+  ['section', /^(mhg?k|merkez hakem (ve gozlemci )?(kurulu|komitesi)( mhg?k)?)$/],
+  ['documents', /\b(mevzuat|talimatlar|yonetmelikler|yonergeler)/],
+  ['documents', /^(talimat|yonetmelik|kurallar|kural kitabi)$|\b(oyun|yarisma|musabaka) kurallari$/],
+  [
+    'calendar',
+    /\b(faaliyet (program|takvim)|(yarisma|etkinlik|turnuva|musabaka) takvim)(i|lari|leri)( \d{4}){0,2}$/,
+  ],
+  ['calendar', /^(faaliyetler|takvim)$/],
+];
+
+/** A page for coaches and referees together is `education`: its titles then decide the audience. */
+const SECTION_RULES: [SourceSection, RegExp][] = [
+  ['education', /antrenor/],
+  ['referee', /hakem|\bmhg?k\b/],
+  ['education', /\b(egitim|kurs|seminer)/],
+];
+
+function normalizeLabel(text: string): string {
+  return foldText(text)
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+function classifyLabel(text: string): MenuLinkKind | undefined {
+  const label = normalizeLabel(text);
+  if (label.split(' ').length > MAX_LABEL_WORD_COUNT) return undefined;
+  return LABEL_RULES.find(([, pattern]) => pattern.test(label))?.[0];
+}
+
+/** The last path segment labels a link whose text is an icon or "Tümünü gör". */
+function getSlug(url: string): string {
+  const lastSegment = new URL(url).pathname.split('/').findLast(Boolean) ?? '';
+  return lastSegment.replace(/\.\w+$/, '');
+}
+
+function getParentMenuLabel($: CheerioAPI, { element }: Link): string {
+  return getInlineText($(element).parents('li').eq(1).children('a, span, button').first().toArray());
+}
+
+export function isSameSite(url: string, pageUrl: string): boolean {
+  const { host } = new URL(canonicalizeUrl(url));
+  const pageHost = new URL(canonicalizeUrl(pageUrl)).host;
+  return host === pageHost || host.endsWith(`.${pageHost}`);
+}
+
+/** Returns the section that a listing's URL or menu label names. */
+export function getSourceSection(url: string, label = ''): SourceSection {
+  const text = normalizeLabel(`${label} ${url}`);
+  return SECTION_RULES.find(([, pattern]) => pattern.test(text))?.[0] ?? 'news';
+}
+
+/** Returns the page's links to listings, sections, regulations and calendars of the same site, each once. */
+export function findMenuLinks($: CheerioAPI, pageUrl: string): MenuLink[] {
+  const linksByUrl = new Map<string, MenuLink>();
+  for (const link of extractLinks($, pageUrl)) {
+    const { url, text } = link;
+    const kind = classifyLabel(text) ?? classifyLabel(getSlug(url));
+    if (!kind || !isSameSite(url, pageUrl) || linksByUrl.has(canonicalizeUrl(url))) continue;
+    const section = getSourceSection(url, `${getParentMenuLabel($, link)} ${text}`);
+    linksByUrl.set(canonicalizeUrl(url), { url, kind, section });
+  }
+  linksByUrl.delete(canonicalizeUrl(pageUrl));
+  return [...linksByUrl.values()];
+}
