@@ -35,6 +35,8 @@ const NOT_ORDINARY_WORD = '(?!(?:ara|eki)(?:[dt][ae]n?)? (?!tarih|saat)[a-z])';
 const DATE_FORMATS = [
   // 2027-04-24
   `(?<year>${YEAR})(?<separator>[-./])(?<month>${MONTH_NUMBER})\\k<separator>(?<day>${DAY})(?!\\d)`,
+  // 24.04.2027-26.04.227: the first year stands in for a mistyped second one.
+  `(?<firstDay>${DAY})[./](?<firstMonth>${MONTH_NUMBER})[./](?<firstYear>${YEAR}) ?- ?(?<day>${DAY})[./](?<month>${MONTH_NUMBER})[./](?:\\d{3}|\\d{5})(?!\\d)`,
   // 24.04.2027, 24/4/2027, 24-04-2027
   `(?<day>${DAY}) ?[-./] ?(?<month>${MONTH_NUMBER}) ?[-./] ?(?<year>${YEAR})`,
   // 30.04-02.05.2027

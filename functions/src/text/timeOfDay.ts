@@ -14,8 +14,8 @@ const UTC_OFFSET =
   '(?<sign>\\+|(?<=:\\d\\d:[\\d.]{2,12} ?|gmt)-)(?<offsetHours>0\\d|1[0-4]):?(?<offsetMinutes>[0-5]\\d)?';
 
 const TIME_OF_DAY = new RegExp(
-  `(?:t|[-,|/ ]{0,3}(?:saat ?:? ?|at )?)${CLOCK}${CLOCK_END}` +
-    `(?: ?(?<meridiem>am|pm)\\b)?(?: ?(?<utcName>z|gmt|utc)\\b)?(?: ?${UTC_OFFSET})?`,
+  `(?:t|[-,|/( ]{0,3}(?:saat ?:? ?|at )?)${CLOCK}${CLOCK_END}` +
+    `(?: ?(?<meridiem>am|pm)\\b)?(?: ?(?<utcName>z|gmt|utc)\\b)?(?: ?${UTC_OFFSET})?(?:(?<=\\(.{4,12})\\))?`,
   'y',
 );
 

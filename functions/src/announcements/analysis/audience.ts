@@ -12,7 +12,7 @@ const ACTIVITIES = [SEMINAR, RENEWAL, PROMOTION, COURSE, EXAM, /\b(?:gorevlendir
 /** Wording that federations use only for coaches when they name no audience. */
 const IMPLIED_COACH_ACTIVITY = joinPatterns(
   /\b(?:vize|gelisim|uyum|telafi|mazeret|yenileme|guncelleme)\b(?! lig).{0,25}seminer/,
-  /\bkademe\b(?!.{0,40}\byaris).{0,40}\b(?:kurs|uygulama egitim|temel egitim)/,
+  /\bkademe\b(?!.{0,40}\byaris).{0,40}\b(?:kurs|temel egitim)|\buygulama (?:egitim|kurs)/,
   /\btemel egitim (?:sinav|basvuru|programi)/,
   /\bkademe (?:yukselt|terfi)|\bdenklik/,
 );

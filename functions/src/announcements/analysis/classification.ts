@@ -34,7 +34,7 @@ const COACH_CATEGORY_RULES: [Category, RegExp][] = [
   ['seminar', RENEWAL],
   ['course', COURSE],
   ['course', EXAM],
-  ['course', /kademe/],
+  ['course', /kademe|\blevel ?\d|\b(?:antrenorluk|egitmenlik) (?:basvuru|on kayit)/],
 ];
 
 /** The name of a course, as opposed to a condition such as "1. kademe belgesi olanlar". */
@@ -79,7 +79,7 @@ export function classifyArticle(
   const subject = hasSubject(foldedTitle)
     ? foldedTitle
     : `${foldedTitle} ${leadSentences.find(hasSubject) ?? ''}`;
-  if (GENERAL_SUBJECT.test(subject)) return { category: 'general', coachLevels: [] };
+  if (GENERAL_SUBJECT.test(subject)) return { category: 'general', coachLevels: [], refereeTopic: undefined };
 
   const { hasCoaches, hasReferees } = getAudience(subject, leadSentences, sourceSection);
   const refereeTopic = getRefereeTopic(subject, hasReferees);

@@ -9,9 +9,9 @@ const LEVEL_NUMERALS = [
 
 /** The official names of the levels 1 to 5. */
 const LEVEL_NAMES = [
-  /yardimci (?:antrenor|egitmen)/,
-  /temel (?:antrenor|egitmen)/,
-  /kidemli (?:antrenor|egitmen)/,
+  /yardimci (?:ant\w+r|egitmen)/,
+  /temel (?:ant\w+r|egitmen)/,
+  /kidemli (?:ant\w+r|egitmen)/,
   /\bbas ?antrenor/,
   /teknik direktor/,
 ];
@@ -20,7 +20,7 @@ const NUMERAL = `\\b(?:${LEVEL_NUMERALS.flat().join('|')})(?:'? ?[iu]?nc[iu])?`;
 /** "2. Kademe", "1./2. Kademe", "II ve III. Kademe", "Level 1". "Kademeden" names the level that is left. */
 const LEVEL_PHRASE = new RegExp(
   `(?:${NUMERAL}[-.,/& ]{1,3}(?:ve |ile )?){0,4}${NUMERAL}[-. ]{0,3}(?:kademe(?!den)|seviye)` +
-    `|\\b(?:level|seviye|kademe)[-: ]{1,2}[1-5](?= [a-z]*(?:antrenor|egitmen|kurs)|$)|\\blevel[- ][1-5]\\b`,
+    `|\\b(?:level|seviye|kademe)[-: ]{1,2}[1-5](?= [a-z]*(?:antrenor|egitmen|kurs)|$)|\\blevel[- ]?[1-5]\\b`,
   'g',
 );
 

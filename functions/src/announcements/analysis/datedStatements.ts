@@ -27,7 +27,7 @@ function getCellStatements(cells: string[], headerCells: string[]): string[] {
       return [];
     }
     // In a table of label and value pairs, the cell above is another value.
-    const isPair = /tarih/.test(foldAligned(rowLabel ?? ''));
+    const isPair = /tarih|\bson /.test(foldAligned(rowLabel ?? ''));
     const columnLabel = !isPair && headerCells.length === cells.length ? headerCells[index] : undefined;
     return addLabels([rowLabel, columnLabel].filter(isDateLabel), cell);
   });

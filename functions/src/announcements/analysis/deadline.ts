@@ -23,11 +23,14 @@ const MAX_DAYS_AFTER_PUBLICATION = 550;
 
 function findCandidates(statement: string, publicationDate: IsoDate): Candidate[] {
   const foldedStatement = foldAligned(statement);
-  return findDates(statement, publicationDate).flatMap(({ startIndex, endIndex, endDate, isRange }) => {
+  const dates = findDates(statement, publicationDate);
+  return dates.flatMap(({ startIndex, endIndex, endDate, isRange }, index) => {
     const dayCount = countDaysBetween(publicationDate, endDate);
     if (dayCount < -MAX_DAYS_BEFORE_PUBLICATION || dayCount > MAX_DAYS_AFTER_PUBLICATION) return [];
     const precedingText = foldedStatement.slice(Math.max(0, startIndex - CONTEXT_LENGTH), startIndex);
-    const followingText = foldedStatement.slice(endIndex, endIndex + CONTEXT_LENGTH);
+    const followingText = foldedStatement
+      .slice(endIndex, dates[index + 1]?.startIndex)
+      .slice(0, CONTEXT_LENGTH);
     const kind = getDeadlineKind({ precedingText, followingText, isRange });
     return kind ? [{ date: endDate, statement, kind, precedingText }] : [];
   });

@@ -3,7 +3,7 @@ import { COURSE, EXAM, PROMOTION, RENEWAL, RULES_OF_PLAY, SEMINAR } from './voca
 
 /** The first rule that matches gives the topic. */
 const TOPIC_RULES: [RefereeTopic, RegExp][] = [
-  ['rules', /\b(?:talimat|yonerge|yonetmeli)/],
+  ['rules', /(?<!(?:kursu|semineri|sinavi) )\b(?:talimat|yonerge|yonetmeli)/],
   ['seminar', /\bvize.{0,80}\bterfi/],
   ['promotion', PROMOTION],
   ['seminar', RENEWAL],
@@ -20,7 +20,7 @@ const TOPIC_RULES: [RefereeTopic, RegExp][] = [
   ['seminar', COURSE],
   ['promotion', EXAM],
   ['rules', RULES_OF_PLAY],
-  ['rules', /\b(?:kural|el kitabi)/],
+  ['rules', /\b(?:kural(?!ar)|el kitabi)/],
   ['assignment', /\bgorev(?:li|i?\b(?! (?:dagilim|degisim|devir))|ler)/],
   ['assignment', /\b(?:musait|uygunluk|mazeret (?:bildir|form)|yonetecek|duduk calacak)/],
   ['assignment', /\b(?:hakem|gozlemci|juri)\w* (?:belli ol|belirlen|aciklan|degisikli|davet)/],

@@ -7,14 +7,15 @@ export const REFEREE = joinPatterns(
   /(?<!mu|tuketici )hakem(?!li\b)/,
   /\b(?:gozlemci|gozetmen|juri|komiser|degerlendirici|kontrolor|istatistikci)/,
   /\b(?:mhk|mhgk|ihk|bhk)\b/,
-  /\b(?:musabaka|mac|yaris|yarisma|masa|saha|teknik|istatistik) gorevli/,
+  /\b(?:musabaka|mac|yaris|yarisma|masa|saha|teknik|istatistik) gorevli|\bgorevli (?:talep|liste|atama|basvuru)/,
+  /\b(?:fifa kokart|duduk cal|(?:yaris|protesto) (?:kurulu|komitesi) (?:semine|kurs|egitim|atama))/,
   /\b(?:teknik delege|(?:musabaka|turnuva|yaris) direktor|(?:musabaka|mac) temsilci)/,
   /\b(?:referee|umpire|judge|arbiter|steward|technical official)/,
 );
 
 export const COACH = joinPatterns(
   // With its common misspellings. "Antrenörümüz" is news about one person.
-  /ant(?:i?r[aeo]|e|er)no?r(?!umuz)/,
+  /ant[aeior]{1,3}no?r(?!umuz)/,
   /(?<!hakem |gozlemci )\b(?:bas)?(?:egitmen|egitici(?:si|ler|lik| egitim)|ogretici(?:si|ler|lik| kurs))/,
   /\b(?:teknik direktor(?!umuz)|teknik sorumlu|teknik adam|calistirici|kondisyoner|monitor(?:luk)? kurs)/,
   /\b(?:coach|instructor|pro lisans|uefa (?:pro|[abc]) (?:lisans|kurs)|grassroots [cd]\b)/,
@@ -22,7 +23,7 @@ export const COACH = joinPatterns(
 
 /** People and certificates that have courses, exams and renewals of their own. */
 export const OTHER_AUDIENCE = joinPatterns(
-  /\b(?:sporcu|kulup|kulub|veli|ogrenci|yonetici|personel|il temsilci|gonullu|medya|basin)/,
+  /\b(?:(?<!ozel )sporcu|kulup|kulub|veli(?:ler|\b)|ogrenci|yonetici|personel|il temsilci|gonullu|medya|basin\b)/,
   /\b(?:pilot|dalici|brove|izci|lider|rehberli|cankurtaran|masor|ilk ?yardim|doping)/,
   /(?<!')\b(?:dan|dang|duan|khan|kyu|gup|pum|poom)\b|\bkusak|\bkemer sinav/,
   /\b(?:milli takim|kafile|pasaport|schengen|konsolosl)/,
@@ -36,7 +37,7 @@ export const GENERAL_SUBJECT = joinPatterns(
 
 export const COURSE = joinPatterns(
   /\b(?:kurs(?!un\b)|yetistirme|sertifika(?:syon)? program|course\b)/,
-  /\begitim(?!ci| (?:talimat|yonetmeli|yonerge|kurul|merkez|ogretim|ve egitmenlik|kamp))/,
+  /\begitim(?!ci| (?:talimat|yonetmeli|yonerge|kurul|komisyon|daire|sistem|merkez|ogretim|ve egitmenlik|kamp))/,
 );
 
 /** "İlk sınavında" is sports news. */
@@ -59,11 +60,12 @@ export const PROMOTION = joinPatterns(
   /\b(?:kademe|derece|kategori|klasman|seviye)\w* (?:yuksel|atlama|gecis|ilerleme)/,
 );
 
+/** "Kuraları" are draws, and "kuralları" are rules. */
 export const RULES_OF_PLAY = joinPatterns(
-  /\b(?:oyun|yaris|yarisma|musabaka|teknik|puanlama|degerlendirme) kural/,
+  /\b(?:oyun|yaris|yarisma|musabaka|teknik|puanlama|degerlendirme) kural(?!ar)/,
   /\bkural(?:lar)? (?:kita[bp]|degisik|guncelle|yorum|ozet|aciklama|yenilik)/,
   /\bkurallar\w* (?:\S+ ){0,3}(?:degis|guncel|yenilen|yayi[mn]lan|yururlu|turkce|revize|duzenleme)/,
-  /\b(?:yeni|guncel|guncellenen|degisen|uluslararasi|20\d\d) (?:\S+ ){0,2}kural/,
+  /\b(?:yeni|guncel|guncellenen|degisen|uluslararasi|20\d\d) (?:\S+ ){0,2}kural(?!ar)/,
   /\b(?:resmi yorum|rule ?book|code of points)/,
   /\b(?:musabaka|yarisma) talimati\w* (?:degis|guncel|yenilen|yururlu)/,
 );
@@ -71,6 +73,6 @@ export const RULES_OF_PLAY = joinPatterns(
 /** Rules that are not about play, or that hold for one event only. */
 export const OTHER_RULES = joinPatterns(
   /doping|\bwada\b/,
-  /\b(?:katilim|basvuru|kayit|secme|secim|transfer|lisans|etik|disiplin|konaklama|kamp|gizlilik) kural/,
+  /\b(?:katilim|basvuru|kayit|secme|secim|transfer|lisans|etik|disiplin|konaklama|kamp|gizlilik|ozel yaris) kural/,
   /\b(?:sampiyonasi|kupasi|ligi|turnuvasi) (?:musabaka|yarisma) talimat/,
 );
