@@ -68,3 +68,8 @@ export function getDefaultProfile(sportId: string, siteIndex: number): SiteProfi
     ...fixedProfile,
   };
 }
+
+/** False for the platforms whose static pages never link to an item. */
+export function hasItemTeasers({ platform }: SiteProfile): boolean {
+  return platform !== 'rendered' && platform !== 'headings';
+}
