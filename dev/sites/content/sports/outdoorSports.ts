@@ -56,6 +56,24 @@ export const OUTDOOR_SPORTS: Record<string, Sport> = {
       ],
     ],
   },
+  kaykay: {
+    kind: 'individual',
+    disciplines: ['Sokak Stili', 'Park Stili', 'Tekerlekli Paten'],
+    ageGroups: NAMED_AGE_GROUPS,
+    cities: ['İstanbul', 'İzmir', 'Ankara', 'Eskişehir', 'Antalya'],
+    venue: 'Kaykay Parkı',
+    rules: [
+      'Sokak parkurunda merdiven, tırabzan ve rampalar; park parkurunda çanak biçimli geçişler bulunur.',
+      'Turlar 45 saniye sürer ve zorluk, akıcılık ile özgünlük bakımından 100 puan üzerinden değerlendirilir.',
+      'On sekiz yaşından küçük sporcular parkurda kask takmak zorundadır.',
+    ],
+    stories: [
+      [
+        'Kaykay parkını kaykaycılar tasarlayacak',
+        '{city:loc} yapılacak yeni parkın rampa ve tırabzanları ortak bir atölyede belirlenecek. Çizim ve önerilerinizi {deadline} tarihine kadar gönderebilirsiniz.',
+      ],
+    ],
+  },
   motosiklet: {
     kind: 'individual',
     season: 'summer',
