@@ -23,7 +23,7 @@ const LABEL_RULES: [MenuLinkKind, RegExp][] = [
   ['listing', /^(duyuru|haber|guncel|blog)( arsivi)?$/],
   ['section', /^(egitim|antrenor|hakem)(ler|lik|luk)?( (egitimi|egitimleri|dairesi|kurulu|kosesi|mhg?k))?$/],
   ['section', /^(mhg?k|merkez hakem (ve gozlemci )?(kurulu|komitesi)( mhg?k)?)$/],
-  ['documents', /\b(mevzuat|talimatlar|yonetmelikler|yonergeler)/],
+  ['documents', /\b(mevzuat(lar)?|talimatlar|yonetmelikler|yonergeler)i?( ve \w+| formlar| \d+)?$/],
   ['documents', /^(talimat|yonetmelik|kurallar|kural kitabi)$|\b(oyun|yarisma|musabaka) kurallari$/],
   [
     'calendar',

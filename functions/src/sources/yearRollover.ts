@@ -1,5 +1,5 @@
 /** A year, unless it is part of a percent escape or the value of an id parameter such as `pageID=2026`. */
-const YEAR = /(?<![\d%]|(?:id|[?&](?:p|cat))=)20[2-9]\d(?!\d)/gi;
+const YEAR = /(?:(?<=%20)|(?<![\d%]|(?:id|[?&](?:p|cat))=))20[2-9]\d(?!\d)/gi;
 /** `/2026/08/` is the date of an upload or a post. The next edition's path cannot be derived from it. */
 const DATED_DIRECTORY = /\/20\d\d[/-]\d\d\//;
 
