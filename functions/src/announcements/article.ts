@@ -19,6 +19,8 @@ export interface ListingItem {
   title: string;
   sourceUrl: string;
   publishedAt?: Timestamp;
+  /** True when the listing gives no year or a relative time. The date on the item's own page is then better. */
+  isDateApproximate?: boolean;
   /** Set when the listing carries the whole announcement, so that `sourceUrl` needs no request. */
   content?: ArticleContent;
 }

@@ -23,11 +23,15 @@ export const publicAddressPolicy: AddressPolicy = {
   },
 };
 
+export function assertHttpProtocol({ protocol }: URL): void {
+  if (protocol !== 'http:' && protocol !== 'https:') {
+    throw new ForbiddenAddressError(`URL protocol=${protocol} is not http: or https:`);
+  }
+}
+
 /** Checks everything that is known before DNS resolution. Sockets skip `lookup` for IP literals. */
 export function assertUrlAllowed(url: URL, policy: AddressPolicy): void {
-  if (url.protocol !== 'http:' && url.protocol !== 'https:') {
-    throw new ForbiddenAddressError(`URL protocol=${url.protocol} is not http: or https:`);
-  }
+  assertHttpProtocol(url);
   const host = url.hostname.replace(/^\[|\]$/g, '');
   const isAllowed = isIP(host) ? policy.isAddressAllowed(host) : policy.isHostnameAllowed(host);
   if (!isAllowed) throw new ForbiddenAddressError(`The address policy refuses host=${host}`);

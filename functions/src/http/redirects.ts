@@ -21,6 +21,10 @@ export function getRedirectUrl(response: RawResponse): URL | undefined {
   return parseRequestUrl(encodedLocation, response.url);
 }
 
+export function createRedirectLimitError(url: URL): TooManyRedirectsError {
+  return new TooManyRedirectsError(`Request to ${url.href} exceeds maxRedirects=${MAX_REDIRECTS}`);
+}
+
 /** Sends every hop through `sendRequest`, so that its checks apply to each one. */
 export async function followRedirects(sendRequest: RequestSender, request: RawRequest): Promise<RawResponse> {
   let url = request.url;
@@ -30,5 +34,5 @@ export async function followRedirects(sendRequest: RequestSender, request: RawRe
     if (!redirectUrl) return response;
     url = redirectUrl;
   }
-  throw new TooManyRedirectsError(`Request to ${request.url.href} exceeds maxRedirects=${MAX_REDIRECTS}`);
+  throw createRedirectLimitError(request.url);
 }

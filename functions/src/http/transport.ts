@@ -1,11 +1,12 @@
 import { Agent, request as sendUndiciRequest, type Dispatcher } from 'undici';
 import { assertUrlAllowed, createGuardedLookup, type AddressPolicy } from './addressPolicy';
 import { createConnector } from './connector';
-import { NetworkError, RequestError, RequestTimeoutError } from './errors';
+import { NetworkError, RequestError } from './errors';
 import type { RequestLimits } from './limits';
 import { getHeader, type RawRequest, type RawResponse, type RequestSender } from './messages';
 import { followRedirects } from './redirects';
 import { ACCEPT_ENCODING, assertWithinSizeLimit, readResponseBody } from './responseBody';
+import { enforceTimeout } from './timeout';
 import { USER_AGENT } from './userAgent';
 
 const CERTIFICATE_LIMITS: RequestLimits = { maxBytes: 64 * 1024, timeoutMs: 10_000 };
@@ -56,21 +57,14 @@ export function createTransport(
     assertUrlAllowed(url, addressPolicy);
     const controller = new AbortController();
     const signal = request.signal ? AbortSignal.any([controller.signal, request.signal]) : controller.signal;
-    let timer: NodeJS.Timeout | undefined;
-    // undici applies an abort only after it has connected, so the timeout also races the request.
-    const timeout = new Promise<never>((_resolve, reject) => {
-      const message = `Request to ${url.href} exceeds timeoutMs=${limits.timeoutMs}`;
-      timer = setTimeout(() => reject(new RequestTimeoutError(message)), limits.timeoutMs);
-    });
     try {
       signal.throwIfAborted();
-      return await Promise.race([dispatchRequest(request, dispatcher, signal), timeout]);
+      // undici applies an abort only after it has connected, so a signal alone does not bound the time.
+      return await enforceTimeout(dispatchRequest(request, dispatcher, signal), url, limits.timeoutMs);
     } catch (error) {
       controller.abort();
       if (error instanceof RequestError) throw error;
       throw new NetworkError(`Request to ${url.href} failed: ${describeCause(error)}`, { cause: error });
-    } finally {
-      clearTimeout(timer);
     }
   }
 

@@ -1,0 +1,34 @@
+import type { Resource } from '../../http/HttpClient';
+import type { FieldMapping } from '../../sources/registry';
+import type { ListingItem } from '../article';
+import { extractFeedListing } from './feedListing';
+import { extractHtmlListing } from './htmlListing/extractHtmlListing';
+import { disambiguateInlineUrls } from './inlineItemUrl';
+import { extractMappedListing, extractWordPressListing } from './jsonListing';
+import { detectListingFormat } from './listingFormat';
+import { removeDuplicates } from './collections';
+
+export interface ListingOptions {
+  now: Date;
+  /** JSON without a mapping is read as WordPress posts. */
+  fieldMapping?: FieldMapping;
+}
+
+function extractItems(resource: Resource, { now, fieldMapping }: ListingOptions): ListingItem[] {
+  switch (detectListingFormat(resource)) {
+    case 'json':
+      return fieldMapping
+        ? extractMappedListing(resource, fieldMapping, now)
+        : extractWordPressListing(resource, now);
+    case 'feed':
+      return extractFeedListing(resource, now);
+    case 'html':
+      return extractHtmlListing(resource, now);
+  }
+}
+
+/** Returns the items of a listing in any format, in its own order and with distinct URLs. */
+export function extractListing(resource: Resource, options: ListingOptions): ListingItem[] {
+  const items = extractItems(resource, options).filter(({ title }) => title);
+  return removeDuplicates(disambiguateInlineUrls(items), ({ sourceUrl }) => sourceUrl);
+}

@@ -1,0 +1,69 @@
+import { isText, type AnyNode, type Element } from 'domhandler';
+import { listElements } from '../../../html/dom';
+import { resolveUrl } from '../../../html/links';
+import { readTextFields, type TextField } from '../textFields';
+import { getTextKey } from '../titleText';
+import type { ItemBlock } from './itemBlocks';
+
+const MAX_FIELD_COUNT = 40;
+/** A link with this much text beside it is part of a sentence. */
+const MIN_SURROUNDING_PROSE_LENGTH = 15;
+
+const SHARE_URL_PATTERN =
+  /(facebook|twitter|\bx|linkedin|pinterest|whatsapp|telegram)\.(com|me)\/(shar|intent|dialog|pin\/create|send)|\/\/(wa|t)\.me\/|[?&]share=/;
+const SCRIPTED_URL_PATTERN = /(?:location(?:\.href)?\s*=|window\.open\()\s*['"]([^'"]+)['"]/;
+
+export interface BlockLink {
+  url: string;
+  element: Element;
+  isInProse: boolean;
+}
+
+export interface BlockField extends TextField {
+  textKey: string;
+  /** True for a field of `siblingNodes`. */
+  isSibling: boolean;
+}
+
+/** Everything that the choice of an item's title, URL and date draws on. */
+export interface BlockContent extends ItemBlock {
+  fields: BlockField[];
+  links: BlockLink[];
+  /** `title`, `aria-label` and `alt` values, which often hold the title in full. */
+  attributeTexts: string[];
+}
+
+function getHref({ name, attribs }: Element, baseUrl: string): string | undefined {
+  const url = resolveUrl(name === 'a' ? attribs.href : attribs['data-href'], baseUrl);
+  return url ?? resolveUrl(attribs.onclick && SCRIPTED_URL_PATTERN.exec(attribs.onclick)?.[1], baseUrl);
+}
+
+function isProse(node: AnyNode | null): boolean {
+  return node !== null && isText(node) && node.data.trim().length >= MIN_SURROUNDING_PROSE_LENGTH;
+}
+
+function readLink(element: Element, baseUrl: string): BlockLink[] {
+  const url = getHref(element, baseUrl);
+  if (!url || SHARE_URL_PATTERN.test(url)) return [];
+  return [{ url, element, isInProse: isProse(element.prev) || isProse(element.next) }];
+}
+
+function readFields(nodes: AnyNode[], isSibling: boolean): BlockField[] {
+  return readTextFields(nodes, MAX_FIELD_COUNT).map((field) => ({
+    ...field,
+    textKey: getTextKey(field.text),
+    isSibling,
+  }));
+}
+
+export function readBlockContent(block: ItemBlock, baseUrl: string): BlockContent {
+  const elements = listElements([block.element, ...block.siblingNodes]);
+  return {
+    ...block,
+    fields: [...readFields([block.element], false), ...readFields(block.siblingNodes, true)],
+    links: elements.flatMap((element) => readLink(element, baseUrl)),
+    attributeTexts: elements.flatMap(
+      ({ attribs }) => attribs.title ?? attribs['aria-label'] ?? attribs.alt ?? [],
+    ),
+  };
+}

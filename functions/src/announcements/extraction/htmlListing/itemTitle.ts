@@ -1,0 +1,62 @@
+import { findHighestScoring, sumWeights } from '../collections';
+import { isDateText } from '../dateline';
+import { getSlugWords, getTextKey, isActionLabel, isGenericLabel, measureSimilarity } from '../titleText';
+import type { BlockContent, BlockField } from './blockContent';
+
+const MAX_TYPICAL_TITLE_LENGTH = 200;
+const COUNTER_PATTERN = /^[\d ]+(yorum|comments?|okunma|goruntulenme|views?|[km]b)$/;
+
+const TITLE_WEIGHTS = {
+  slugSimilarity: 4,
+  isHeading: 3,
+  hasTitleRole: 2,
+  isLinked: 2,
+  isAttributeText: 1,
+  isBold: 1,
+  /** Of two otherwise equal fields, the title comes before the excerpt. */
+  candidateIndex: -0.3,
+  isLong: -1.5,
+  isSibling: -2,
+  isSingleWord: -2,
+  hasExcerptRole: -2,
+  isRepeatedInList: -3,
+  hasMetadataRole: -4,
+  isGenericLabel: -5,
+};
+
+function canBeTitle({ text, textKey, heading, link }: BlockField): boolean {
+  if (!/\p{L}{2}/u.test(text) || isActionLabel(textKey) || COUNTER_PATTERN.test(textKey)) return false;
+  // Editors do title an announcement "Duyuru".
+  if (isGenericLabel(textKey)) return textKey === 'duyuru' && (heading ?? link) !== undefined;
+  return !isDateText(text);
+}
+
+/** `repeatedTextKeys` are the texts that most items of the list share, such as a category or a department. */
+export function findTitleField(block: BlockContent, repeatedTextKeys: Set<string>): BlockField | undefined {
+  const candidates = block.fields.filter(canBeTitle);
+  if (candidates.length <= 1) return candidates[0];
+  const slugWords = findHighestScoring(
+    block.links.map(({ url }) => getSlugWords(url)),
+    ({ length }) => length,
+  );
+  const attributeKeys = new Set(block.attributeTexts.map(getTextKey));
+
+  return findHighestScoring(candidates, (field) =>
+    sumWeights(TITLE_WEIGHTS, {
+      slugSimilarity: measureSimilarity(field.textKey.split(' '), slugWords ?? []),
+      isHeading: field.heading !== undefined,
+      hasTitleRole: field.role === 'title',
+      isLinked: field.link !== undefined,
+      isAttributeText: attributeKeys.has(field.textKey),
+      isBold: field.isBold === true,
+      candidateIndex: candidates.indexOf(field),
+      isLong: field.text.length > MAX_TYPICAL_TITLE_LENGTH,
+      isSibling: field.isSibling,
+      isSingleWord: !field.textKey.includes(' '),
+      hasExcerptRole: field.role === 'excerpt',
+      isRepeatedInList: repeatedTextKeys.has(field.textKey),
+      hasMetadataRole: field.role === 'metadata',
+      isGenericLabel: isGenericLabel(field.textKey),
+    }),
+  );
+}

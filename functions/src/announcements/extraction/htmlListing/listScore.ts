@@ -1,0 +1,84 @@
+import type { Element } from 'domhandler';
+import { getRegion, type Region } from '../../../html/boilerplate';
+import { findClosest, getElementNames, getParentElement } from '../../../html/dom';
+import { countOccurrences, sumWeights } from '../collections';
+import type { CandidateItem } from './candidateItems';
+
+/** A menu entry scores about 0.2, a bare headline 1, and a dated card 3. */
+const ITEM_WEIGHTS = { titleLength: 1, hasDate: 1.5, hasBodyText: 0.3, hasTitleMarkup: 0.2 };
+/** `titleLength` by word count. Longer titles get 1. */
+const TITLE_LENGTH_VALUES = [0, 0.05, 0.1, 0.3, 0.6];
+const UNLINKED_ITEM_FACTOR = 0.6;
+const SINGLE_ITEM_FACTOR = 0.5;
+const TOPIC_MATCH_FACTOR = 1.5;
+
+/** The farther a list is from the content, the more its items must look like announcements. */
+const REGION_RULES: Record<Region, { factor: number; minMeanScore: number }> = {
+  content: { factor: 1, minMeanScore: 0.6 },
+  slider: { factor: 0.6, minMeanScore: 0.7 },
+  sidebar: { factor: 0.3, minMeanScore: 0.8 },
+  navigation: { factor: 0.1, minMeanScore: 2 },
+};
+
+const ANNOUNCEMENT_TOPIC_PATTERN = /duyuru|announce/i;
+const NEWS_TOPIC_PATTERN = /haber|news/i;
+
+function scoreItem({ title, titleField, url, dateText, hasBodyText }: CandidateItem): number {
+  if (!url && !dateText && !hasBodyText) return 0;
+  const score = sumWeights(ITEM_WEIGHTS, {
+    titleLength: TITLE_LENGTH_VALUES[title.split(' ').length] ?? 1,
+    hasDate: dateText !== undefined,
+    hasBodyText,
+    hasTitleMarkup: titleField?.heading !== undefined || titleField?.role === 'title',
+  });
+  return url ? score : score * UNLINKED_ITEM_FACTOR;
+}
+
+function countMostCommon(values: string[]): number {
+  return [...countOccurrences(values).values()].reduce((maxCount, count) => Math.max(maxCount, count), 0);
+}
+
+/** Links to sponsors and other institutions each have a host of their own. */
+function getSameHostShare(items: CandidateItem[]): number {
+  const hosts = items.flatMap(({ url, dateText }) => (url && !dateText ? new URL(url).hostname : []));
+  return 1 - (hosts.length - countMostCommon(hosts)) / items.length;
+}
+
+/** One template gives its items the same markup, whereas the sections of a page differ. Returns 0 to 1. */
+function measureUniformity(items: CandidateItem[]): number {
+  if (items.length === 1) return 1;
+  const markupKeys = items.map(({ titleField, dateText }) =>
+    [titleField?.heading?.name, titleField?.role, dateText !== undefined].join(),
+  );
+  return Math.sqrt((countMostCommon(markupKeys) - 1) / (items.length - 1));
+}
+
+/** A page that holds both news and announcements lists the kind that its URL names. */
+function matchesPageTopic({ block, url = '' }: CandidateItem, pageUrl: string): boolean {
+  const isNewsPage = NEWS_TOPIC_PATTERN.test(pageUrl) && !ANNOUNCEMENT_TOPIC_PATTERN.test(pageUrl);
+  const pattern = isNewsPage ? NEWS_TOPIC_PATTERN : ANNOUNCEMENT_TOPIC_PATTERN;
+  const hasTopicName = (element: Element) =>
+    element.name !== 'body' && pattern.test(getElementNames(element));
+  return pattern.test(url) || findClosest(block.element, hasTopicName) !== undefined;
+}
+
+/** The item's own names do not count, because `menu-item` and `slide` also style real lists. */
+export function getItemRegion({ block }: CandidateItem): Region {
+  return getRegion(getParentElement(block.element) ?? block.element);
+}
+
+/** Returns how likely `items` is the page's list of announcements, or 0 when it is no such list. */
+export function scoreList(items: CandidateItem[], pageUrl: string): number {
+  const [firstItem] = items;
+  if (!firstItem) return 0;
+  const { factor, minMeanScore } = REGION_RULES[getItemRegion(firstItem)];
+  const totalScore = items.reduce((sum, item) => sum + scoreItem(item), 0);
+  const meanScore = (totalScore / items.length) * getSameHostShare(items) * measureUniformity(items);
+  const isSingleItem = items.length === 1;
+  if (meanScore < minMeanScore || (isSingleItem && !firstItem.dateText)) return 0;
+
+  // The square root keeps a long list of weak items from outscoring a short list of strong ones.
+  const sizeFactor = isSingleItem ? SINGLE_ITEM_FACTOR : Math.sqrt(items.length);
+  const topicShare = items.filter((item) => matchesPageTopic(item, pageUrl)).length / items.length;
+  return meanScore * sizeFactor * factor * (topicShare > 0.5 ? TOPIC_MATCH_FACTOR : 1);
+}

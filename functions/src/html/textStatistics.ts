@@ -1,0 +1,56 @@
+import { isTag, isText, type Element } from 'domhandler';
+import { memoizeByElement } from './dom';
+import { getLinkedFileFormat } from './fileLinks';
+import { NON_TEXT_TAGS } from './text';
+
+/** Totals over a subtree. Plain text is the text outside links to pages. */
+export interface TextStatistics {
+  plainTextLength: number;
+  longestPlainTextLength: number;
+  pageLinkCount: number;
+  fileLinkCount: number;
+  /** Images and embedded documents outside links to pages. */
+  mediaCount: number;
+  hasMainElement: boolean;
+  /** True when the subtree has an `<h1>` or an `<article>`. */
+  hasArticleMarkup: boolean;
+}
+
+const MEDIA_TAGS = new Set(['img', 'iframe', 'embed', 'object']);
+
+function addStatistics(total: TextStatistics, child: TextStatistics): void {
+  total.plainTextLength += child.plainTextLength;
+  total.longestPlainTextLength = Math.max(total.longestPlainTextLength, child.longestPlainTextLength);
+  total.pageLinkCount += child.pageLinkCount;
+  total.fileLinkCount += child.fileLinkCount;
+  total.mediaCount += child.mediaCount;
+  total.hasMainElement ||= child.hasMainElement;
+  total.hasArticleMarkup ||= child.hasArticleMarkup;
+}
+
+function computeStatistics({ name, attribs, children }: Element): TextStatistics {
+  const href = name === 'a' ? attribs.href : undefined;
+  const isFileLink = href !== undefined && getLinkedFileFormat(href.trim()) !== undefined;
+  const isPageLink = href !== undefined && !isFileLink;
+  const statistics: TextStatistics = {
+    plainTextLength: 0,
+    longestPlainTextLength: 0,
+    pageLinkCount: Number(isPageLink),
+    fileLinkCount: Number(isFileLink),
+    mediaCount: Number(MEDIA_TAGS.has(name)),
+    hasMainElement: name === 'main' || attribs.role === 'main',
+    hasArticleMarkup: name === 'h1' || name === 'article',
+  };
+  if (isPageLink || NON_TEXT_TAGS.has(name)) return statistics;
+
+  for (const child of children) {
+    if (isTag(child)) addStatistics(statistics, getTextStatistics(child));
+    if (!isText(child)) continue;
+    const textLength = child.data.trim().length;
+    statistics.plainTextLength += textLength;
+    statistics.longestPlainTextLength = Math.max(statistics.longestPlainTextLength, textLength);
+  }
+  return statistics;
+}
+
+export const getTextStatistics = memoizeByElement(computeStatistics);
