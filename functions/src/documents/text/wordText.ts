@@ -59,7 +59,10 @@ export async function readDocxText(bytes: Buffer): Promise<string> {
 export async function readDocText(bytes: Buffer): Promise<string> {
   if (isEncryptedDoc(bytes)) throw new EncryptedDocumentError('DOC requires a password');
   try {
-    return (await new WordExtractor().extract(bytes)).getBody();
+    // The type declarations lack this option. Without it, dashes and quotation marks become ASCII.
+    const document: { getBody(options: { filterUnicode: boolean }): string } =
+      await new WordExtractor().extract(bytes);
+    return document.getBody({ filterUnicode: false });
   } catch (error) {
     throw createParseError('doc', error);
   }
