@@ -1,12 +1,13 @@
 import type { Server } from 'node:http';
 import { BUNDLED_FEDERATIONS } from '../../domain/bundledFederations';
 import type { RegistryEntry } from '../../functions/src/sources/registry';
+import { LOOPBACK_HOST } from '../emulators/settings';
 import type { JobRunner } from './control/controlActions';
 import { createControlHandler } from './control/createControlHandler';
 import { createSite, getSiteById, type SimulatedSite } from './createSite';
 import { createRegistryEntry, defineSites, type RegistryOptions } from './registry';
 import { startHttpServer, stopHttpServer, type RequestHandler } from './server/httpServer';
-import { findFreePortRange, isAddressInUseError, LOOPBACK_ADDRESS } from './server/ports';
+import { findFreePortRange, isAddressInUseError } from './server/ports';
 import type { Traffic } from './SiteState';
 
 export interface SitesOptions extends Partial<RegistryOptions> {
@@ -40,7 +41,7 @@ async function startServers(
   }
 
   try {
-    for (const address of new Set([LOOPBACK_ADDRESS, host]))
+    for (const address of new Set([LOOPBACK_HOST, host]))
       for (const { port, handleRequest } of endpoints)
         servers.push(await startHttpServer(address, port, handleRequest));
   } catch (error) {
@@ -51,7 +52,7 @@ async function startServers(
 }
 
 async function startOnPort(port: number, options: SitesOptions): Promise<SiteSimulator> {
-  const { seed = 1, host = LOOPBACK_ADDRESS, getCurrentTime = () => new Date(), runJob } = options;
+  const { seed = 1, host = LOOPBACK_HOST, getCurrentTime = () => new Date(), runJob } = options;
   const definitions = defineSites({ ...options, host, port });
   const sites = definitions
     .filter(({ federation }) => federation.active)

@@ -9,6 +9,7 @@ import { addItem } from './addItem';
 import {
   ALL_TEMPLATES,
   COACH_TEMPLATES,
+  isTemplateSuitable,
   NEWS_TEMPLATES,
   REFEREE_TEMPLATES,
   selectTemplate,
@@ -74,14 +75,11 @@ function selectPublicationTime(site: SiteState, ageDays: number, random: Random)
   return createLocalTime(site.startDate, Math.floor(currentMinute - ageMinutes));
 }
 
-/** Each site prefers a different template, so that the top of the combined feed rarely repeats one. */
+/** No two sites take the same template here, so the top of the combined feed does not repeat one. */
 function addRecentItem(site: SiteState, random: Random): void {
   const publishedAt = selectPublicationTime(site, random.getInteger(0, MAX_RECENT_ITEM_AGE_DAYS), random);
-  const candidates = [
-    getCyclicElement(ALL_TEMPLATES, site.siteIndex),
-    ...random.shuffleElements(NEWS_TEMPLATES),
-  ];
-  addItem(site, { template: selectTemplate(site, candidates, publishedAt), publishedAt });
+  const template = ALL_TEMPLATES[site.siteIndex];
+  if (template && isTemplateSuitable(site, template, publishedAt)) addItem(site, { template, publishedAt });
 }
 
 function addArchiveItems(site: SiteState, random: Random): void {

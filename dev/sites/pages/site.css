@@ -82,3 +82,6 @@ aside {
   color: #4a545d;
   font-size: 0.85rem;
 }
+.sayac {
+  margin-left: 12px;
+}

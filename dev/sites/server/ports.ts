@@ -1,8 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-
-export const LOOPBACK_ADDRESS = '127.0.0.1';
+import { LOOPBACK_HOST } from '../../emulators/settings';
 
 /** Above the ports that browsers refuse, and below the ephemeral ranges of Linux and macOS. */
 const SEARCH_RANGE = { min: 11_000, max: 32_000 };
@@ -12,7 +11,7 @@ export function isAddressInUseError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'EADDRINUSE';
 }
 
-export async function isPortFree(port: number, host = LOOPBACK_ADDRESS): Promise<boolean> {
+export async function isPortFree(port: number, host = LOOPBACK_HOST): Promise<boolean> {
   const server = createServer();
   try {
     await once(server.listen(port, host), 'listening');
