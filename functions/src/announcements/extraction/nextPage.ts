@@ -8,7 +8,7 @@ import { foldAligned } from '../../text/alignedFolding';
 import { readFeed } from './feedListing';
 import { parseJson, readFields } from './jsonListing';
 import { detectListingFormat } from './listingFormat';
-import { findPageParameter, getPageNumber } from './pageNumber';
+import { findPageParameter, getFirstPageUrl, getPageNumber } from './pageNumber';
 
 const NEXT_LABEL_PATTERN =
   /^(sonraki( sayfa)?|ileri|next( page)?|(daha )?eski (yazilar|haberler|duyurular)|older (posts|entries))\W*$/;
