@@ -12,6 +12,11 @@ export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'screenshots']),
   typescriptEslint.configs.strict,
   {
+    rules: {
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: ['tests/**'],
     extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],

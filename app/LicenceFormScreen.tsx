@@ -1,0 +1,3 @@
+export function LicenceFormScreen() {
+  return null;
+}

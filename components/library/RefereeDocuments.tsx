@@ -1,0 +1,3 @@
+export function RefereeDocuments(_props: { federationIds: readonly string[] }) {
+  return null;
+}

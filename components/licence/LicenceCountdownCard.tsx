@@ -1,0 +1,3 @@
+export function LicenceCountdownCard(_props: { placement: 'feed' | 'more'; style?: object }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AnnouncementReminderButton(_props: { announcement: object }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createBrowserPlannerServices() {
+  return { localNotifications: { onOpen: () => () => undefined } };
+}

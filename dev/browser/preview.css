@@ -1,0 +1,19 @@
+/* Keeps the preview at a phone's width. The transform makes sheets position themselves inside it too. */
+html {
+  background: #59636e;
+}
+body {
+  max-width: 430px;
+  margin: 0 auto !important;
+  transform: translateZ(0);
+}
+* {
+  scrollbar-width: none;
+}
+input {
+  outline: none;
+}
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}

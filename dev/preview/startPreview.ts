@@ -1,0 +1,53 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { LOOPBACK_HOST, PROJECT_DIRECTORY } from '../emulators/settings';
+import { EXPO_CLI_FILE, UNATTENDED_EXPO_ENVIRONMENT } from '../expoCli';
+
+const CONTENT_TYPES: Record<string, string> = {
+  '.html': 'text/html',
+  '.js': 'text/javascript',
+  '.css': 'text/css',
+};
+
+/** Bundles `dev/browser` and serves it on a free loopback port. */
+export async function startPreview() {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'saha-preview-'));
+  // A development bundle keeps React's warnings, which the browser tests treat as failures.
+  await promisify(execFile)(
+    process.execPath,
+    [EXPO_CLI_FILE, 'export', '--dev', '--platform=web', `--output-dir=${outputDirectory}`, 'dev/browser'],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, ...UNATTENDED_EXPO_ENVIRONMENT, NODE_ENV: 'development' },
+    },
+  );
+
+  const server = createServer((request, response) => {
+    const { pathname } = new URL(request.url ?? '/', `http://${LOOPBACK_HOST}`);
+    const filePath = path.join(outputDirectory, path.extname(pathname) ? pathname : 'index.html');
+    readFile(filePath).then(
+      (content) =>
+        response
+          .writeHead(200, {
+            'content-type': CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream',
+          })
+          .end(content),
+      () => response.writeHead(404).end(),
+    );
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+
+  return {
+    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    stop: async (): Promise<void> => {
+      server.close().closeAllConnections();
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAppModel } from '../contexts/AppModelContext';
+
+/**
+ * All callers share one query. It runs on launch, on return to the foreground, on reconnect and on
+ * `refreshCatalog`. The synced records go to the local catalog, which is what screens read.
+ */
+export function useCatalogSync() {
+  const { runSync, toasts, i18n } = useAppModel();
+
+  async function syncWithToast(): Promise<null> {
+    try {
+      await runSync();
+      return null;
+    } catch (error) {
+      toasts.showToast({ message: i18n.t('common.syncFailed'), isError: true });
+      throw error;
+    }
+  }
+
+  const { isFetching, isError, refetch } = useQuery({
+    queryKey: ['catalogSync'],
+    queryFn: syncWithToast,
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
+    refetchOnMount: false,
+    retryOnMount: false,
+  });
+  return { isSyncing: isFetching, hasSyncFailed: isError, refreshCatalog: refetch };
+}

@@ -1,0 +1,3 @@
+export function useLicenceBranchId(): string | undefined {
+  return undefined;
+}

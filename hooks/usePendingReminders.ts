@@ -1,0 +1,3 @@
+export function usePendingReminders(): { fireAt: string }[] {
+  return [];
+}

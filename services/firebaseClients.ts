@@ -1,0 +1,16 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Persistence } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore/lite';
+import { getFunctions } from 'firebase/functions';
+import { FUNCTIONS_REGION } from '../domain/install';
+
+export function createFirebaseClients(options: FirebaseOptions, persistence: Persistence) {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+    /** Belongs to an app without Auth, so catalog reads never wait for a token and carry no identity. */
+    publicFirestore: getFirestore(initializeApp(options, 'public')),
+  };
+}

@@ -1,0 +1,4 @@
+import type { NotificationTarget } from '../../domain/notification';
+export interface PlannerServices {
+  localNotifications: { onOpen(listener: (target: NotificationTarget) => void): () => void };
+}

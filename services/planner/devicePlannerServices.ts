@@ -1,0 +1,3 @@
+export function createDevicePlannerServices() {
+  return { localNotifications: { onOpen: () => () => undefined } };
+}

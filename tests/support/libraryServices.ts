@@ -1,0 +1,3 @@
+export function createTestLibraryServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTestPlannerServices(_core) {
+  return { localNotifications: { onOpen: () => () => undefined } };
+}
