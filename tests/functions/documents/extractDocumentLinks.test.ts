@@ -56,6 +56,12 @@ test('falls back to the file name', () => {
   ]);
 });
 
+test('recognises a link text that is cut short by its URL', () => {
+  expect(listTitles('<a href="/sayfa/kulup-tescil-islemleri-talimati">Kulüp Tescil İşl...</a>')).toEqual([
+    'Kulüp Tescil İşl',
+  ]);
+});
+
 test('lists a file once, under the title of its own link', () => {
   expect(listTitles('<a href="/a.pdf">İndir</a><a href="/a.pdf#page=2">Hakem Talimatı</a>')).toEqual([
     'Hakem Talimatı',

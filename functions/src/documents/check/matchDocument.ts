@@ -1,23 +1,19 @@
-import { foldAligned } from '../../text/alignedFolding';
 import { getLinkKey, type DocumentLink } from '../links/extractDocumentLinks';
+import { getTitleKey } from '../links/titles';
 import type { DocumentListing } from './crawlIndexPages';
 import type { Download } from './downloadDocument';
 import type { TrackedDocument } from './trackedDocuments';
-
-function getTitleKey({ title }: { title: string }): string {
-  return foldAligned(title).replace(/[^\p{L}\d]/gu, '');
-}
 
 function findByUniqueTitle(
   link: DocumentLink,
   documents: TrackedDocument[],
   listing: DocumentListing,
 ): TrackedDocument | undefined {
-  const titleKey = getTitleKey(link);
+  const titleKey = getTitleKey(link.title);
   const listedLinks = [...listing.documentsByLinkKey.values()].filter(
-    (other) => getTitleKey(other) === titleKey,
+    (other) => getTitleKey(other.title) === titleKey,
   );
-  const titleMatches = documents.filter(({ record }) => getTitleKey(record) === titleKey);
+  const titleMatches = documents.filter(({ record }) => getTitleKey(record.title) === titleKey);
   const candidates =
     titleMatches.length > 1 ? titleMatches.filter(({ record }) => !record.removedAt) : titleMatches;
   return listedLinks.length === 1 && candidates.length === 1 ? candidates[0] : undefined;

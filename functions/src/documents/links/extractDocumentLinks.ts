@@ -1,12 +1,19 @@
 import type { DocumentKind } from '../../../../domain/document';
+import { getLinkedFileFormat } from '../../html/fileLinks';
 import { loadHtml } from '../../html/loadHtml';
 import type { Resource } from '../../http/HttpClient';
 import { canonicalizeUrl } from '../../sources/canonicalUrl';
 import { DocumentTooLargeError } from '../text/errors';
 import { getDownloadUrl, isDocumentFileUrl, isOtherFileUrl } from './fileUrls';
 import { extractTitledLinks, type TitledLink } from './titledLinks';
-import { classifyKind, endsWithHeadNoun, getTitleSubject, namesSingleCompetition } from './titleRules';
-import { cleanTitle, getFileNameTitle } from './titles';
+import {
+  classifyKind,
+  endsWithNormativeNoun,
+  isNounPhrase,
+  getTitleSubject,
+  namesSingleCompetition,
+} from './titleRules';
+import { cleanTitle, getFileNameTitle, getTitleKey } from './titles';
 
 const MAX_LINK_COUNT = 500;
 const SOCIAL_HOST =
@@ -50,10 +57,26 @@ function readPageLink({
   const { hostname, pathname, search } = new URL(url);
   const isHomePage = pathname === '/' && !search;
   if (isHomePage || SOCIAL_HOST.test(hostname) || ARCHIVE_PATH.test(pathname)) return undefined;
-  if (getTitleSubject(title) !== 'normative' || !endsWithHeadNoun(title)) return undefined;
+  if (getTitleSubject(title) !== 'normative' || !isNounPhrase(title)) return undefined;
   // A menu can list standing regulations. A sidebar's event directives are rotating news.
   if (isBoilerplate && namesSingleCompetition(title)) return undefined;
   return { title, kind: classifyKind(title), linkUrl: url };
+}
+
+/** A link text that is missing or cut short can still lead to a page whose URL has the whole name. */
+function readPageLinkBySlug(link: TitledLink): DocumentLink | undefined {
+  const slugTitle = getFileNameTitle(link.url);
+  const isPartOfSlug = getTitleKey(slugTitle).startsWith(getTitleKey(link.title));
+  if (link.isBoilerplate || !isPartOfSlug || !endsWithNormativeNoun(slugTitle) || !slugTitle.includes(' '))
+    return undefined;
+  const document = readPageLink({ ...link, title: slugTitle });
+  return document && { ...document, title: link.title || slugTitle };
+}
+
+function readLink(link: TitledLink, pageHeading: string): DocumentLink | undefined {
+  const isFile =
+    link.isEmbedded || isDocumentFileUrl(link.url) || getLinkedFileFormat(link.url) !== undefined;
+  return isFile ? readFileLink(link, pageHeading) : (readPageLink(link) ?? readPageLinkBySlug(link));
 }
 
 function isSubIndex(link: TitledLink, pageUrl: string): boolean {
@@ -78,8 +101,7 @@ export function extractDocumentLinks(resource: Resource): IndexPage {
   for (const link of extractTitledLinks($, resource.url)) {
     const key = getLinkKey(link.url);
     if (key === pageKey || keysWithOwnTitle.has(key) || isOtherFileUrl(link.url)) continue;
-    const document =
-      link.isEmbedded || isDocumentFileUrl(link.url) ? readFileLink(link, pageHeading) : readPageLink(link);
+    const document = readLink(link, pageHeading);
     if (document) documentsByKey.set(key, document);
     if (document && link.hasOwnTitle) keysWithOwnTitle.add(key);
     if (!document && isSubIndex(link, resource.url)) subIndexUrls.add(getDownloadUrl(link.url));

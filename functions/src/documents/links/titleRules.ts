@@ -13,8 +13,9 @@ const SUBJECT_NOUNS: [TitleSubject, RegExp][] = [
   [
     'collection',
     matchWords(
-      '(?:talimat|mevzuat|kanun|reglaman|dokuman)lari?|mevzuati?|kurallar|kitaplari',
-      '(?:yonetmelik|yonerge|genelge|teblig|statu|duzenleme)leri?',
+      '(?:talimat|mevzuat|kanun|reglaman|dokuman)lari?|mevzuati?|kitaplari',
+      '(?:yonetmelik|yonerge|genelge|teblig|statu|duzenleme|prosedur)leri?|standartlari',
+      '^(?:talimat|yonetmelik|yonerge|genelge|kurallar)$',
     ),
   ],
   [
@@ -22,8 +23,9 @@ const SUBJECT_NOUNS: [TitleSubject, RegExp][] = [
     matchWords(
       '\\w*talimat(?:name(?:si)?|i)?|\\w*yonetmeli(?:k|gi)|tuzu(?:k|gu)|(?:ana)?statu(?:su)?|kanunu?|tebligi?',
       '(?:yonerge|genelge|kararname|nizamname|yasa)(?:si)?|reglamani?|proseduru?|protokolu',
-      '(?:esas|standart|prosedur)l[ae]ri?|(?:usul|kriter|ilke)leri?|kriteri',
-      '\\w*kurallari?|kurali|kural(?:lar)? kita(?:bi|pcigi)|yorumlari?',
+      'esaslari?|(?:usul|kriter|ilke)leri?|kriteri',
+      'kural\\w* kita(?:bi|pcigi)|\\w*kurallari?|kurali|yorumlari|resmi yorumlar',
+      '(?:talimat|yonetmeli|yonerge|statu|kural)\\w* degisikli(?:k|gi|kleri)',
       'rules|rule ?book|regulations?|statutes?|code|laws',
     ),
   ],
@@ -39,8 +41,8 @@ const SUBJECT_NOUNS: [TitleSubject, RegExp][] = [
       // Teaching material
       'test(?:i|leri)?|sorulari?|sunumu?|videolari?|brosuru?|dergisi|bulteni',
       // News
-      'duyuru(?:su|lari?)?|haber(?:i|leri?)?|ilani|semineri|kursu|sinavi|toplantisi|calistayi',
-      '\\w{2,}(?:[iu]l|l[ae]n)(?:d[iu]|m[iu]st[iu]r|[ae]c[ae]k(?:tir)?)|degisti|girdi|yayinda|basladi|oldu|(?:hakkinda|hk)$',
+      'duyuru(?:su|lari?)?|haber(?:i|leri?)?|ilani|bilgilendirme(?:si)?|semineri|kursu|sinavi|toplantisi|calistayi',
+      '\\w{2,}(?:[iu]l|l[ae]n)(?:d[iu]|m[iu]st[iu]r|[ae]c[ae]k(?:tir)?)|\\w+[iu]yor|degisti|girdi|yayinda|basladi|oldu|(?:hakkinda|hk)$',
     ),
   ],
 ];
@@ -50,14 +52,17 @@ const SITE_NOTICE = /\b(?:cerez|cookie|gizlilik|privacy|aydinlatma metni|acik ri
 const DATA_PROTECTION = /\bkvkk?\b|kisisel veri/;
 /** Words that may follow a title's head noun: a remark in brackets, a year, an edition, a language. */
 const QUALIFIERS =
-  /\(.*?\)|\[.*?\]| - .*|\b(?:\d\w*|v\d+|rev|no|ek|yili|sezonu|guncel|yeni|son|hali|tr|en|turkce|ingilizce)\b|\W/g;
+  /\(.*?\)|\[.*?\]| - .*|\b(?:\d\w*|v\d+|rev|no|ek|yili|sezonu|guncel|yeni|son|hali|tr|en|turkce|ingilizce)\b/g;
+const MAX_TRAILING_WORD_COUNT = 2;
 const TRUNCATED_NOUN = /\b(?:tal(?:i(?:ma?)?)?|yonetm(?:e(?:lig?)?)?|yonerg|regl(?:a(?:ma?)?)?|kurall?a?)$/;
 
-const RULES_OF_PLAY = /oyun kural|resmi yorum|kural(?:lar)? kita|rule ?book|laws of|code of points/;
+const RULES_OF_PLAY =
+  /oyun kural|resmi yorum|(?:kural\w*|degerlendirme) kita|rule ?book|laws of|code of points/;
 const COMPETITION_RULES =
-  /kural|\brules\b|(?:musabaka|yarisma|yaris|oyun)(?:lari?|si)? (?:genel |teknik |ve \w+ )?(?:talimat|yonetmeli|yonerge)|(?:technical|competition) regulations/;
-const SINGLE_COMPETITION =
-  /sampiyona|kupa|\blig(?:i|ler\w*)?\b|turnuvasi|sezon|festival|\betap|secme|20\d\d ?[-/] ?20\d\d|20\d\d yili/;
+  /kural|\brules\b|(?:musabaka|yarisma|yaris|oyun)(?:lari?|si)? ?(?:genel |teknik |ve \w+ )?(?:talimat|yonetmeli|yonerge)|(?:technical|competition) regulations/;
+const SINGLE_COMPETITION = /sampiyona|kupa|\blig(?:i|ler\w*)?\b|turnuvasi|sezon|festival|\betap|secme/;
+/** A rule book has yearly editions, but a directive with a year holds for that season alone. */
+const SEASON_DIRECTIVE = /(?:20\d\d ?[-/] ?20\d\d|20\d\d yili).*talimat/;
 const ADMINISTRATION =
   /\betik|disiplin (?:kural|ve|talimat)|doping|guvenli|akreditasyon|lisans|transfer|tescil|\bsecim|katilim|davranis|\bkamp|sinav|egitim|milli takim|ozel (?:yaris|musabaka)|yurt ?disi|sponsor|reklam|basvuru|manipulasyon/;
 
@@ -79,16 +84,27 @@ export function getTitleSubject(title: string): TitleSubject {
   return TRUNCATED_NOUN.test(foldedTitle) ? 'normative' : findHeadNoun(foldedTitle).subject;
 }
 
-/** False for a sentence that only mentions a text, such as a headline: "Yeni talimat kulüpleri bekliyor". */
-export function endsWithHeadNoun(title: string): boolean {
+/** False for a sentence that only mentions a text, such as a headline. */
+export function isNounPhrase(title: string): boolean {
   const foldedTitle = foldAligned(title);
-  const remainder = foldedTitle.slice(findHeadNoun(foldedTitle).endIndex);
-  return TRUNCATED_NOUN.test(foldedTitle) || remainder.replace(QUALIFIERS, '') === '';
+  const trailingWords =
+    foldedTitle.slice(findHeadNoun(foldedTitle).endIndex).replace(QUALIFIERS, ' ').match(/\w+/g) ?? [];
+  return TRUNCATED_NOUN.test(foldedTitle) || trailingWords.length <= MAX_TRAILING_WORD_COUNT;
+}
+
+export function endsWithNormativeNoun(title: string): boolean {
+  const { subject, endIndex } = findHeadNoun(foldAligned(title));
+  return subject === 'normative' && endIndex === title.length;
+}
+
+/** A row also holds a one-word category ("Talimat") and a description, so a known kind of name is preferred. */
+export function findKnownName(names: string[]): string | undefined {
+  return names.find((name) => name.includes(' ') && ['normative', 'other'].includes(getTitleSubject(name)));
 }
 
 /** "Kuralları" is plural, and names one rule book as often as a page that lists several. */
 export function mayNameCollection(title: string): boolean {
-  return foldAligned(title).endsWith('kurallari');
+  return /kurallari?$/.test(foldAligned(title));
 }
 
 export function namesAnnex(title: string): boolean {
@@ -103,6 +119,7 @@ export function namesSingleCompetition(title: string): boolean {
 export function classifyKind(title: string): DocumentKind {
   const foldedTitle = foldAligned(title);
   if (RULES_OF_PLAY.test(foldedTitle)) return 'gameRule';
-  if (namesSingleCompetition(title) || ADMINISTRATION.test(foldedTitle)) return 'regulation';
+  if (namesSingleCompetition(title) || SEASON_DIRECTIVE.test(foldedTitle) || ADMINISTRATION.test(foldedTitle))
+    return 'regulation';
   return COMPETITION_RULES.test(foldedTitle) ? 'gameRule' : 'regulation';
 }

@@ -4,7 +4,7 @@ import { isInsideBoilerplate } from '../../html/boilerplate';
 import { getBaseUrl, resolveUrl } from '../../html/links';
 import { getBlockText, getInlineText } from '../../html/text';
 import { isDocumentFileUrl } from './fileUrls';
-import { getTitleSubject } from './titleRules';
+import { findKnownName } from './titleRules';
 import { cleanTitle, MAX_TITLE_LENGTH } from './titles';
 
 /** Regulation pages also open files from scripted buttons and show them in frames. */
@@ -55,11 +55,6 @@ function listNames(nodes: AnyNode | AnyNode[]): string[] {
     .filter((line) => line.length <= MAX_TITLE_LENGTH)
     .map(cleanTitle)
     .filter(Boolean);
-}
-
-/** A row also holds a one-word category ("Talimat") and a description, so a known kind of name is preferred. */
-function findKnownName(names: string[]): string | undefined {
-  return names.find((name) => name.includes(' ') && ['normative', 'other'].includes(getTitleSubject(name)));
 }
 
 function getOwnTitle(element: Element): string {
