@@ -32,6 +32,11 @@ const monthNumbers = new Map<string, number>(
 export const MONTH_SOURCE = `(?:${MONTH_SPELLINGS.flat().join('|')})`;
 export const WEEKDAY_SOURCE = `(?:${WEEKDAY_SPELLINGS.flat().join('|')})`;
 
+/** Returns the folded Turkish name of `month`, which is 1 to 12. */
+export function getMonthName(month: number): string | undefined {
+  return MONTH_SPELLINGS[month - 1]?.[0];
+}
+
 /** Returns 1 to 12 for a folded month name or abbreviation. */
 export function getMonthNumber(foldedName: string): number | undefined {
   return monthNumbers.get(foldedName);
