@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { findFreePorts } from './freePorts';
+import { findFreePortRange } from '../sites/server/ports';
 import { LOOPBACK_HOST, PROJECT_DIRECTORY, type EmulatorPorts } from './settings';
 
 const PORT_NAMES = [
@@ -26,6 +26,11 @@ export interface CliProject {
   ports: CliPorts;
   environment: Record<string, string>;
   removeFiles: () => Promise<void>;
+}
+
+async function findFreePorts(): Promise<CliPorts> {
+  const firstPort = await findFreePortRange(PORT_NAMES.length);
+  return Object.fromEntries(PORT_NAMES.map((name, index) => [name, firstPort + index])) as CliPorts;
 }
 
 function createFirebaseConfig(host: string, ports: CliPorts) {
@@ -54,7 +59,7 @@ async function writeCliConfigStore(configDirectory: string): Promise<void> {
 }
 
 export async function createCliProject(host: string, fixedPorts?: EmulatorPorts): Promise<CliProject> {
-  const ports = { ...(await findFreePorts(PORT_NAMES, host)), ...fixedPorts };
+  const ports = { ...(await findFreePorts()), ...fixedPorts };
   // Holds the hub locator and the workers' Unix sockets, whose paths are limited to about 100 bytes.
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'saha-'));
   // Inside the repository, so that the bundle resolves its external packages from node_modules.

@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-/** The `demo-` prefix keeps the Firebase CLI and SDKs away from real projects. */
-export const PROJECT_ID = 'demo-saha-bulteni';
+export { PROJECT_ID } from '../backendAddress';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 

@@ -1,19 +1,15 @@
 import type { AddressPolicy } from '../http/addressPolicy';
 import type { GuardedHttpClient } from '../http/createHttpClient';
 import type { PageRenderer } from '../http/HttpClient';
-
-export interface BrowserSettings {
-  executablePath: string;
-  browserArguments?: string[];
-}
+import type { PageRendererOptions } from '../http/createPageRenderer';
 
 export interface ClientDependencies {
   addressPolicy: AddressPolicy;
-  findBrowser: () => Promise<BrowserSettings> | BrowserSettings;
+  browser: Pick<PageRendererOptions, 'executablePath' | 'browserArguments'>;
 }
 
 /** Imports the HTTP client and the page renderer on first use. */
-export function createClientLoader({ addressPolicy, findBrowser }: ClientDependencies) {
+export function createClientLoader({ addressPolicy, browser }: ClientDependencies) {
   // Tasks of one instance share the client, which holds the per-host queue and the robots.txt cache.
   let httpClient: GuardedHttpClient | undefined;
 
@@ -25,7 +21,7 @@ export function createClientLoader({ addressPolicy, findBrowser }: ClientDepende
 
   async function loadPageRenderer(): Promise<PageRenderer> {
     const { createPageRenderer } = await import('../http/createPageRenderer');
-    return createPageRenderer({ ...(await findBrowser()), httpClient: await loadHttpClient() });
+    return createPageRenderer({ ...browser, httpClient: await loadHttpClient() });
   }
 
   return { loadHttpClient, loadPageRenderer };

@@ -1,17 +1,15 @@
 import path from 'node:path';
-import type { BrowserSettings } from './clientLoader';
 
 /** Relative to the deployed source. Cloud Functions keeps `node_modules` between builds. */
 export const BROWSER_CACHE_DIRECTORY = 'node_modules/.puppeteer_cache';
 
-/** Finds the newest Chrome that Puppeteer downloaded during the cloud build. */
-export async function findDeployedBrowser(sourceDirectory = process.cwd()): Promise<BrowserSettings> {
+/** Returns the path of the newest Chrome that Puppeteer downloaded during the cloud build. */
+export async function findDeployedBrowser(sourceDirectory = process.cwd()): Promise<string> {
   const { Browser, getInstalledBrowsers } = await import('@puppeteer/browsers');
   const cacheDirectory = path.join(sourceDirectory, BROWSER_CACHE_DIRECTORY);
   const [chrome] = (await getInstalledBrowsers({ cacheDir: cacheDirectory }))
     .filter(({ browser }) => browser === Browser.CHROME)
     .sort((left, right) => right.buildId.localeCompare(left.buildId, 'en', { numeric: true }));
   if (!chrome) throw new Error(`No Chrome is installed in cacheDirectory=${cacheDirectory}`);
-  // The Cloud Functions container lacks the kernel features that Chrome's own sandbox needs.
-  return { executablePath: chrome.executablePath, browserArguments: ['--no-sandbox'] };
+  return chrome.executablePath;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../../domain/primitives';
 import type { SourceJob } from '../../../domain/sourceStatus';
-import type { RegistryEntry } from '../sources/registry';
+import { hasRenderedSource, type RegistryEntry } from '../sources/registry';
 import type { TaskQueue } from './taskQueue';
 
 /** All attempts of an hourly task end within the hour, so two crawls of one federation do not overlap. */
@@ -18,8 +18,7 @@ export const federationTaskSchema = z.object({ federationId: idSchema });
 export function getTaskFunctionName(job: SourceJob, entry: RegistryEntry): FederationTaskFunction {
   if (job === 'documents') return 'checkDocuments';
   if (job === 'calendar') return 'crawlCalendar';
-  const needsBrowser = entry.announcementSources.some(({ format }) => format === 'rendered');
-  return needsBrowser ? 'crawlRenderedAnnouncements' : 'crawlAnnouncements';
+  return hasRenderedSource(entry) ? 'crawlRenderedAnnouncements' : 'crawlAnnouncements';
 }
 
 /** Enqueues one task per federation. A retry with the same `scheduleTime` adds only the missing ones. */

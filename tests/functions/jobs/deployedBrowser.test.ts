@@ -18,7 +18,7 @@ async function createSourceDirectory(chromeVersions: string[]): Promise<string> 
 test('selects the newest Chrome in the Puppeteer cache', async () => {
   const sourceDirectory = await createSourceDirectory(['99.0.4844.51', '148.0.7778.97', '131.0.6778.204']);
 
-  const { executablePath } = await findDeployedBrowser(sourceDirectory);
+  const executablePath = await findDeployedBrowser(sourceDirectory);
 
   expect(executablePath).toContain('linux-148.0.7778.97');
 });

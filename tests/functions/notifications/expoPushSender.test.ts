@@ -1,11 +1,11 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { findFreePorts } from '../../../dev/emulators/freePorts';
+import { findFreePortRange } from '../../../dev/sites/server/ports';
 import type { PushContent } from '../../../functions/src/notifications/PushSender';
 import { startExpoPushMock, type ExpoPushMock } from '../../support/expoPushMock';
 import { createPushToken } from '../../support/pushRecords';
 
 // expo-server-sdk reads EXPO_BASE_URL when it is imported.
-const { port } = await findFreePorts(['port'], '127.0.0.1');
+const port = await findFreePortRange(1);
 vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${port}`);
 const { createExpoPushSender } = await import('../../../functions/src/notifications/expoPushSender');
 
