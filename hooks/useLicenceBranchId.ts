@@ -1,3 +1,6 @@
+import { useStore } from 'zustand';
+import { useAppModel } from '../contexts/AppModelContext';
+
 export function useLicenceBranchId(): string | undefined {
-  return undefined;
+  return useStore(useAppModel().planner.licence, (licence) => licence?.branchFederationId);
 }

@@ -1,17 +1,28 @@
 import type { FederationEvent } from '../../domain/event';
 import type { Formatters } from '../i18n/formatters';
+import { getDateMonth, getDateYear } from './localDates';
 
 export type EventDates = Pick<FederationEvent, 'startDate' | 'endDate'>;
 
-const YEAR_LENGTH = 'YYYY'.length;
-const MONTH_LENGTH = 'YYYY-MM'.length;
+export function hasSameDates(left: EventDates, right: EventDates): boolean {
+  return left.startDate === right.startDate && left.endDate === right.endDate;
+}
 
-/** Returns "27 Mart", "5–7 Mart" or "30 Nisan – 2 Mayıs". Only a range that spans two years names them. */
-export function formatEventDates({ startDate, endDate }: EventDates, { formatDate }: Formatters): string {
-  if (startDate === endDate) return formatDate(startDate, 'd MMMM');
-  if (endDate.startsWith(startDate.slice(0, MONTH_LENGTH))) {
-    return `${formatDate(startDate, 'd')}–${formatDate(endDate, 'd MMMM')}`;
+/**
+ * Returns "27 Mart", "5–7 Mart" or "30 Nisan – 2 Mayıs". Years are named when the range spans two of them,
+ * or when `currentYear` is given and differs.
+ */
+export function formatEventDates(
+  { startDate, endDate }: EventDates,
+  { formatDate }: Formatters,
+  currentYear = getDateYear(startDate),
+): string {
+  if (getDateYear(startDate) !== getDateYear(endDate)) {
+    return `${formatDate(startDate, 'd MMMM yyyy')} – ${formatDate(endDate, 'd MMMM yyyy')}`;
   }
-  const pattern = endDate.startsWith(startDate.slice(0, YEAR_LENGTH)) ? 'd MMMM' : 'd MMMM yyyy';
-  return `${formatDate(startDate, pattern)} – ${formatDate(endDate, pattern)}`;
+  const endLabel = formatDate(endDate, getDateYear(endDate) === currentYear ? 'd MMMM' : 'd MMMM yyyy');
+  if (startDate === endDate) return endLabel;
+  return getDateMonth(startDate) === getDateMonth(endDate)
+    ? `${formatDate(startDate, 'd')}–${endLabel}`
+    : `${formatDate(startDate, 'd MMMM')} – ${endLabel}`;
 }

@@ -1,4 +1,10 @@
-import type { NotificationTarget } from '../../domain/notification';
+import type { DeviceCalendar } from './DeviceCalendar';
+import type { LocalNotifications } from './LocalNotifications';
+import type { Pickers } from './Pickers';
+
+/** The capabilities behind the calendar, the licence tracker and reminders. */
 export interface PlannerServices {
-  localNotifications: { onOpen(listener: (target: NotificationTarget) => void): () => void };
+  localNotifications: LocalNotifications;
+  deviceCalendar: DeviceCalendar;
+  pickers: Pickers;
 }
