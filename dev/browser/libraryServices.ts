@@ -1,3 +1,7 @@
-export function createBrowserLibraryServices() {
-  return {};
+import type { LibraryServices } from '../../services/library/LibraryServices';
+import { browserDocumentFiles } from './browserDocumentFiles';
+import { BrowserPdfView } from './BrowserPdfView';
+
+export function createBrowserLibraryServices(): LibraryServices {
+  return { documentFiles: browserDocumentFiles, PdfView: BrowserPdfView };
 }
