@@ -136,6 +136,16 @@ test('bytes that change once with the same text are an update without a text cha
   });
 });
 
+test('diagrams that change on consecutive days are two updates', async () => {
+  const site = await startDocumentSite();
+  for (const diagramBytes of [1000, 5000, 3000]) {
+    site.routes['/hakem.pdf'] = Buffer.concat([await createRegulationPdf(), Buffer.alloc(diagramBytes)]);
+    await site.runNextDailyCheck();
+  }
+
+  expect(site.listRevisions()).toHaveLength(2);
+});
+
 test('a replaced scan is an update without a change summary', async () => {
   const site = await startDocumentSite();
   site.routes['/hakem.pdf'] = await createScannedPdf();

@@ -8,6 +8,9 @@ import { downloadDocument, type Download } from './downloadDocument';
 import { readStoredPages } from './textChunks';
 import type { TrackedDocument } from './trackedDocuments';
 
+/** New timestamps and ids change a file's size by a few bytes. A new diagram changes it by more. */
+const MAX_METADATA_DIFFERENCE_BYTES = 256;
+
 export type Finding = { hasUnstableBytes: boolean } & (
   | { type: 'unchanged'; tracked: TrackedDocument }
   /** A text to store without a revision: a new document, a new layout, or the output of a newer extractor. */
@@ -27,6 +30,11 @@ async function isRegenerated(
   if (secondDownload.bytesHash === download.bytesHash) return false;
   if ((await readVersion(secondDownload.resource)).textHash === textHash) return true;
   throw new UnreadableDocumentError(`Text of ${download.fileUrl} differs between two consecutive requests`);
+}
+
+/** A file that a cache regenerates once a day passes the second download, but differs on consecutive checks. */
+function isStillUnstable({ record, state }: TrackedDocument, { sizeBytes }: DocumentVersion): boolean {
+  return state.hasUnstableBytes && Math.abs(sizeBytes - record.sizeBytes) <= MAX_METADATA_DIFFERENCE_BYTES;
 }
 
 async function compareWithStored(
@@ -55,8 +63,7 @@ export async function detectChange(
 
   const hasSameText = version.textHash === tracked.state.textHash;
   const isPage = download.format === 'html';
-  // A file that a cache regenerates once a day passes the second download, but differs on consecutive checks.
-  const isKnownVolatile = hasSameText && (isPage || tracked.state.hasUnstableBytes);
+  const isKnownVolatile = hasSameText && (isPage || isStillUnstable(tracked, version));
   const hasVolatileBytes =
     isKnownVolatile || (await isRegenerated(link, download, version, context)) || isPage;
   const isComparedByText = hasVolatileBytes && download.format === tracked.record.format;
