@@ -1,13 +1,11 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { LOOPBACK_HOST, PROJECT_DIRECTORY } from '../emulators/settings';
-import { EXPO_CLI_FILE, UNATTENDED_EXPO_ENVIRONMENT } from '../expoCli';
+import { LOOPBACK_HOST } from '../emulators/settings';
+import { runExpoCommand } from '../expoCli';
 
 const CONTENT_TYPES: Record<string, string> = {
   '.html': 'text/html',
@@ -19,13 +17,9 @@ const CONTENT_TYPES: Record<string, string> = {
 export async function startPreview() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'saha-preview-'));
   // A development bundle keeps React's warnings, which the browser tests treat as failures.
-  await promisify(execFile)(
-    process.execPath,
-    [EXPO_CLI_FILE, 'export', '--dev', '--platform=web', `--output-dir=${outputDirectory}`, 'dev/browser'],
-    {
-      cwd: PROJECT_DIRECTORY,
-      env: { ...process.env, ...UNATTENDED_EXPO_ENVIRONMENT, NODE_ENV: 'development' },
-    },
+  await runExpoCommand(
+    ['export', '--dev', '--platform=web', `--output-dir=${outputDirectory}`, 'dev/browser'],
+    { NODE_ENV: 'development' },
   );
 
   const server = createServer((request, response) => {
