@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { HeaderRow } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { PremiumBenefits } from '../components/paywall/PremiumBenefits';
-import { PremiumOffer } from '../components/paywall/PremiumOffer';
+import { PremiumOffer, ProblemBanner } from '../components/paywall/PremiumOffer';
 import { Screen, ScreenFooter, ScreenScrollView } from '../components/Screen';
 import { TrackHeading } from '../components/TrackHeading';
+import { useAppModel } from '../contexts/AppModelContext';
 import { useFederation } from '../hooks/useFederations';
 import { usePurchase } from '../hooks/usePurchase';
 import { useSubscriptionLabel } from '../hooks/useSubscriptionLabel';
@@ -18,6 +20,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
   const pendingFederation = useFederation(route.params?.federationId ?? '');
   const purchase = usePurchase(pendingFederation?.id);
   const subscriptionLabel = useSubscriptionLabel();
+  // After a reinstall the store reports premium, but the server learns of it only from a receipt.
+  const hasReceipt = useStore(useAppModel().subscription.store, ({ receipt }) => receipt !== undefined);
 
   return (
     <Screen>
@@ -42,6 +46,15 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
                 title={t('paywall.followCompleted', { branchName: pendingFederation.branchName })}
               />
             )}
+            {!hasReceipt && (
+              <Banner
+                icon="notifications"
+                title={t('paywall.restoreNeeded.title')}
+                message={t('paywall.restoreNeeded.message')}
+                action={{ label: t('paywall.restore'), onPress: purchase.restorePurchases }}
+              />
+            )}
+            {purchase.problem && <ProblemBanner problem={purchase.problem} />}
             <PremiumBenefits />
             <AppText variant="caption" color="textMuted" isCentered>
               {t('paywall.renewalTerms')}

@@ -6,14 +6,16 @@ import { useAppModel } from '../contexts/AppModelContext';
  * `refreshCatalog`. The synced records go to the local catalog, which is what screens read.
  */
 export function useCatalogSync() {
-  const { runSync, toasts, i18n } = useAppModel();
+  const { runSync, syncStatus, catalog, toasts, i18n } = useAppModel();
 
   async function syncWithToast(): Promise<null> {
     try {
       await runSync();
       return null;
     } catch (error) {
-      toasts.showToast({ message: i18n.t('common.syncFailed'), isError: true });
+      // Without stored data, each screen shows its own error state instead.
+      if (syncStatus.getState().lastSyncedAt || catalog.announcements.getState().records.length > 0)
+        toasts.showToast({ message: i18n.t('common.syncFailed'), isError: true });
       throw error;
     }
   }

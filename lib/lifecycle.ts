@@ -9,6 +9,7 @@ const CLOCK_INTERVAL_MS = 60_000;
 export function startLifecycle(model: AppModel): Unsubscribe {
   const { device } = model.services;
   const advanceClock = () => model.clock.setState({ now: new Date() });
+  const applyNativeTheme = () => device.setNativeTheme(model.settings.getState().theme);
   const syncInstall = () => runInBackground('Writing the install', model.syncInstall());
 
   function refreshRemoteState(): void {
@@ -41,8 +42,10 @@ export function startLifecycle(model: AppModel): Unsubscribe {
     model.syncStatus.subscribe(advanceClock),
     model.follows.subscribe(syncInstall),
     model.settings.subscribe(syncInstall),
+    model.settings.subscribe(applyNativeTheme),
     model.notificationPermission.store.subscribe(syncInstall),
   ];
+  applyNativeTheme();
   refreshRemoteState();
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -10,6 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { LicenceCountdownCard } from '../../components/licence/LicenceCountdownCard';
 import { Logo } from '../../components/Logo';
 import { Pill, PillRow } from '../../components/Pill';
+import { ScheduleChangeBanner } from '../../components/reminders/ScheduleChangeBanner';
 import { LIST_ITEM_STYLE, Screen } from '../../components/Screen';
 import { DataAgeBanner } from '../../components/sync/DataAgeBanner';
 import { useAppModel } from '../../contexts/AppModelContext';
@@ -54,6 +55,7 @@ export function FeedScreen({ navigation, route }: TabScreenProps<'Feed'>) {
         <SearchButton />
       </TabHeader>
       <DataAgeBanner />
+      <ScheduleChangeBanner />
       <PillRow>
         <FederationFilterPill
           selectedIds={federationIds}

@@ -26,7 +26,13 @@ const PROBLEM_STYLES = {
   nothingToRestore: { icon: 'information-circle', tone: 'general' },
 } as const;
 
-function ProblemBanner({ problem, onRetry }: { problem: keyof typeof PROBLEM_STYLES; onRetry?: () => void }) {
+export function ProblemBanner({
+  problem,
+  onRetry,
+}: {
+  problem: keyof typeof PROBLEM_STYLES;
+  onRetry?: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <Banner

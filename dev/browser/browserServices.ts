@@ -27,6 +27,7 @@ function showSystemDialog(title: string, message: string): Promise<undefined> {
 function createBrowserDeviceService(): DeviceService {
   return {
     ...createExpoDeviceService(),
+    setNativeTheme: (theme) => (document.body.style.colorScheme = theme === 'system' ? 'light dark' : theme),
     openSystemSettings: () =>
       showSystemDialog('Telefon ayarları', 'Telefonda burada uygulamanın sistem ayarları açılır.'),
     shareText: (message) => showSystemDialog('Paylaşım menüsü', message),

@@ -7,6 +7,8 @@ import { parseJson } from './parseJson';
 export type ReadonlyStore<Value> = Pick<StoreApi<Value>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export interface PersistedStore<Value> extends ReadonlyStore<Value> {
+  /** True when the stored value could not be read, and the state started as `initialState`. */
+  readonly wasUnreadable: boolean;
   /** Changes the state at once. Resolves to false when the write failed; the next update writes it again. */
   updateState(getNextState: (state: Value) => Value): Promise<boolean>;
 }
@@ -72,6 +74,7 @@ export function createStoreLoader(
 
     return {
       ...store,
+      wasUnreadable: needsBackup,
       updateState(getNextState) {
         setState(getNextState(store.getState()), true);
         return runExclusive(writeState);

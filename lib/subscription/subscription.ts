@@ -48,7 +48,7 @@ export async function loadSubscription(
 
   async function checkEntitlement(): Promise<void> {
     const cached = store.getState();
-    const { premium, expiresAt } = await billingService.getEntitlement();
+    const { premium, expiresAt, receipt = cached.receipt } = await billingService.getEntitlement();
     // A purchase that completed during the request is newer than this answer.
     if (store.getState().receipt !== cached.receipt) return;
     const hasChanged = premium !== cached.premium || expiresAt !== cached.expiresAt;
@@ -56,6 +56,7 @@ export async function loadSubscription(
       ...state,
       premium,
       expiresAt,
+      receipt,
       checkedAt: new Date().toISOString(),
       isReceiptPending: state.isReceiptPending || hasChanged,
     }));

@@ -20,6 +20,6 @@ export interface BillingService {
   /** Rejects with `PurchaseCancelledError` when the user closes the store's dialog. */
   purchase(planId: string): Promise<PurchaseResult>;
   restore(): Promise<PurchaseResult>;
-  /** Rejects when the store is unreachable. */
-  getEntitlement(): Promise<Entitlement>;
+  /** Rejects when the store is unreachable. With a `receipt`, a reinstall needs no Restore. */
+  getEntitlement(): Promise<PurchaseResult>;
 }

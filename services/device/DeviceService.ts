@@ -12,4 +12,6 @@ export interface DeviceService {
   openSystemSettings(): Promise<void>;
   shareText(message: string): Promise<void>;
   playSelectionHaptic(): void;
+  /** Themes the system's own dialogs, such as Android's date picker. */
+  setNativeTheme(theme: 'dark' | 'light' | 'system'): void;
 }

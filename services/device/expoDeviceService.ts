@@ -5,7 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
-import { AppState, Share } from 'react-native';
+import { Appearance, AppState, Share } from 'react-native';
 import { runInBackground } from '../../lib/async';
 import type { DeviceService } from './DeviceService';
 
@@ -33,6 +33,7 @@ export function createExpoDeviceService(): DeviceService {
       await Share.share({ message });
     },
 
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     openSystemSettings: openSettings,
     playSelectionHaptic: () => runInBackground('Haptic feedback', selectionAsync()),
   };

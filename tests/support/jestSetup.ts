@@ -16,6 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// Tests cause failures on purpose, and each one would print a stack trace.
+jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
 configure({ asyncUtilTimeout: 3000 });
 
 /** Monday 1 March 2027, 09:41 in Türkiye. */

@@ -55,3 +55,13 @@ export async function returnToForeground(services) {
 export async function changeConnection(services, isOnline: boolean) {
   await runAndFlush(() => setOnline(services, isOnline));
 }
+
+/** Returns the visible texts that match `pattern`, in screen order. */
+export function listTexts(pattern: RegExp): string[] {
+  // FlashList recycles its cells, so their order in the tree differs from their `index`.
+  const getRowIndex = (element) => (element ? (element.props.index ?? getRowIndex(element.parent)) : 0);
+  return screen
+    .queryAllByText(pattern)
+    .sort((left, right) => getRowIndex(left) - getRowIndex(right))
+    .map((element) => element.children.join(''));
+}

@@ -33,6 +33,7 @@ function createTestDevice() {
     openWebPage: async (url) => void device.openedUrls.push(url),
     shareText: async (message) => void device.sharedTexts.push(message),
     openSystemSettings: async () => void (device.settingsOpenCount += 1),
+    setNativeTheme: () => undefined,
     playSelectionHaptic: () => undefined,
   };
   return device;
