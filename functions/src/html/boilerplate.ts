@@ -1,5 +1,7 @@
 import { isTag, type Element } from 'domhandler';
+import { foldAligned } from '../text/alignedFolding';
 import { findClosest, getElementNames, getParentElement, memoizeByElement } from './dom';
+import { getInlineText } from './text';
 import { getTextStatistics } from './textStatistics';
 
 /** In order of distance from the page's own content. `navigation` includes headers, footers and dialogs. */
@@ -47,6 +49,9 @@ const REGION_RULES: RegionRule[] = [
 const COMPONENT_NAME_PATTERN =
   /(card|entry|post|panel|accordion|content|icerik|article|news|haber|duyuru|announcement|detail|detay|section|box|item|list|blog|single|table|tab|widget|title|inner)s?-*(header|footer)|page-?header/;
 
+const ATTACHMENT_HEADING_PATTERN =
+  /^((duyuru |haber )?ekler|(ekli|ek|ilgili) (dosya|belge|dokuman)|dosyalar|attachments)/;
+
 const NARROW_COLUMN_PATTERN = /\bcol-((sm|md|lg|xl|span)-)?[2-4]\b/;
 const WIDE_COLUMN_PATTERN = /\bcol-((sm|md|lg|xl|span)-)?(8|9|10)\b/;
 
@@ -76,6 +81,16 @@ function isLayoutWrapper(element: Element): boolean {
   return body ? plainTextLength > getTextStatistics(body).plainTextLength / 2 : false;
 }
 
+/** Templates put a page's own attachments in a box beside the text. */
+function isAttachmentBox(element: Element): boolean {
+  const { fileLinkCount, pageLinkCount } = getTextStatistics(element);
+  return (
+    fileLinkCount > 0 &&
+    pageLinkCount === 0 &&
+    ATTACHMENT_HEADING_PATTERN.test(foldAligned(getInlineText(element)))
+  );
+}
+
 function findDeclaredRegion(element: Element): Region | undefined {
   const { name, attribs } = element;
   if (name === 'html' || name === 'body') return undefined;
@@ -91,7 +106,7 @@ function findDeclaredRegion(element: Element): Region | undefined {
 /** Classifies `element` by its own markup, whatever its ancestors are. */
 export const getOwnRegion = memoizeByElement((element): Region => {
   const region = findDeclaredRegion(element);
-  return region && !isLayoutWrapper(element) ? region : 'content';
+  return region && !isLayoutWrapper(element) && !isAttachmentBox(element) ? region : 'content';
 });
 
 /** Classifies `element` together with its ancestors. The region farthest from the content wins. */

@@ -1,19 +1,16 @@
 import { isTag, isText, type Element } from 'domhandler';
-import { foldAligned } from '../text/alignedFolding';
 import { getOwnRegion } from './boilerplate';
-import { getElementNames, getParentElement, memoizeByElement } from './dom';
-import { getInlineText } from './text';
+import { getElementNames, memoizeByElement } from './dom';
+import { isRelatedItem } from './relatedItems';
 import { getTextStatistics } from './textStatistics';
 
 const MAX_WIDGET_TEXT_LENGTH = 200;
 const MAX_FOOTER_TEXT_LENGTH = 1200;
 const MAX_LINK_LIST_LABEL_LENGTH = 30;
 const MIN_LINK_LIST_LINK_COUNT = 3;
-const MAX_TRAILER_HEADING_LENGTH = 40;
 
 const CONTAINER_TAGS = new Set(['div', 'section', 'ul', 'ol', 'table', 'tr', 'td', 'center']);
 
-const TRAILER_HEADING_TAG_PATTERN = /^(h[1-6]|div|header|p|span|strong|b)$/;
 const ASSISTIVE_CLASS_PATTERN = /sr-only|screen-reader|visually-?hidden|material-(icons|symbols)/;
 const HIDDEN_STYLE_PATTERN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 /** A script reveals these, so they are content even while hidden. */
@@ -21,10 +18,6 @@ const PANEL_NAME_PATTERN = /collapse|accordion|toggle|\btab|panel|content|icerik
 const WIDGET_NAME_PATTERN =
   /\bshar(e|ing|edaddy)|paylas|social|sosyal|addtoany|\btags\b|etiket|\bauthor|byline|\byazar\b|\bcat-links|(^|\s|post-|entry-)views(\s|$|-count)|(view|read|hit|download)-?count|counter|sayac|countdown|okunma|goruntulenme|\bhits?\b|reading-time|\brating|\blikes?\b|\bbegen|\b(next|prev)-?(prev|next|post)|\badvert|reklam/;
 const COPYRIGHT_PATTERN = /hakk?(lar)?[ıi] sakl[ıi]d[ıi]r|all rights reserved|(©|copyright) ?(©|20\d\d)/i;
-
-/** The folded heading of what a template appends to the content. */
-const TRAILER_HEADING_PATTERN =
-  /^\W*((diger|benzer|ilgili|son|en son|guncel|populer|onceki|sonraki|en cok okunan) ?(haber|duyuru|icerik|gonderi|yazi(?=lar))(l[ae]r(imiz)?)?|(onceki|sonraki) yazi|(bunlar da )?ilginizi cekebilir|yorumlar|yorum (yap|yaz)(in)?|bir (yanit|cevap) yazin|related (posts|news|articles))\W*(tumu(nu gor)?\W*)?$/;
 
 /** Text for screen readers only, or the ligature name of an icon. */
 export function isAssistiveText({ attribs }: Element): boolean {
@@ -73,25 +66,9 @@ function isFooter(element: Element): boolean {
   return hasCopyrightNotice(element);
 }
 
-function isTrailerHeading(element: Element): boolean {
-  if (!TRAILER_HEADING_TAG_PATTERN.test(element.name)) return false;
-  const { plainTextLength, pageLinkCount } = getTextStatistics(element);
-  if (plainTextLength === 0 || plainTextLength > MAX_TRAILER_HEADING_LENGTH || pageLinkCount > 1)
-    return false;
-  return TRAILER_HEADING_PATTERN.test(foldAligned(getInlineText(element)));
-}
-
-/** Returns the children of `parent` from a heading such as "Diğer Haberler" onwards. */
-const getTrailerElements = memoizeByElement((parent) => {
-  const children = parent.children.filter(isTag);
-  const headingIndex = children.findIndex(isTrailerHeading);
-  return headingIndex < 0 ? null : new Set(children.slice(headingIndex));
-});
-
 /** A menu, a footer or a section of other items that no tag or class name declares. */
 export function isUndeclaredBoilerplate(element: Element): boolean {
-  const parent = getParentElement(element);
-  if (parent && parent.children.length > 1 && getTrailerElements(parent)?.has(element)) return true;
+  if (isRelatedItem(element)) return true;
   return CONTAINER_TAGS.has(element.name) && (isLinkList(element) || isFooter(element));
 }
 

@@ -24,10 +24,11 @@ export function getBaseUrl($: CheerioAPI, pageUrl: string): string {
 /** Returns every `<a>` that leads to an http(s) URL, in document order. */
 export function extractLinks($: CheerioAPI, pageUrl: string): Link[] {
   const baseUrl = getBaseUrl($, pageUrl);
-  return $('a[href]')
+  return $('a[href], a[data-href]')
     .toArray()
     .flatMap((element) => {
-      const url = resolveUrl(element.attribs.href, baseUrl);
+      const url =
+        resolveUrl(element.attribs.href, baseUrl) ?? resolveUrl(element.attribs['data-href'], baseUrl);
       return url ? [{ url, text: getInlineText(element), element }] : [];
     });
 }

@@ -60,3 +60,10 @@ export function decodeText(resource: Resource): string {
 export function decodeLeadingText(resource: Resource): string {
   return decodeText({ ...resource, bytes: resource.bytes.subarray(0, LEADING_BYTE_COUNT) });
 }
+
+/** True when `resource` starts like HTML or XML. A server's warning or blank lines may precede the first tag. */
+export function isMarkup(resource: Resource): boolean {
+  const text = decodeLeadingText(resource);
+  const isBinary = text.startsWith('%PDF') || text.includes('\0');
+  return !isBinary && /<[!?a-z]|^\s+$/i.test(text);
+}

@@ -1,5 +1,5 @@
 import { isTag, isText, type Element } from 'domhandler';
-import { memoizeByElement } from './dom';
+import { isHeading, memoizeByElement } from './dom';
 import { getLinkedFileFormat } from './fileLinks';
 import { NON_TEXT_TAGS } from './text';
 
@@ -9,6 +9,8 @@ export interface TextStatistics {
   longestPlainTextLength: number;
   pageLinkCount: number;
   fileLinkCount: number;
+  /** Headings that consist of a link to a page. */
+  linkedHeadingCount: number;
   /** Images and embedded documents outside links to pages. */
   mediaCount: number;
   hasMainElement: boolean;
@@ -23,12 +25,14 @@ function addStatistics(total: TextStatistics, child: TextStatistics): void {
   total.longestPlainTextLength = Math.max(total.longestPlainTextLength, child.longestPlainTextLength);
   total.pageLinkCount += child.pageLinkCount;
   total.fileLinkCount += child.fileLinkCount;
+  total.linkedHeadingCount += child.linkedHeadingCount;
   total.mediaCount += child.mediaCount;
   total.hasMainElement ||= child.hasMainElement;
   total.hasArticleMarkup ||= child.hasArticleMarkup;
 }
 
-function computeStatistics({ name, attribs, children }: Element): TextStatistics {
+function computeStatistics(element: Element): TextStatistics {
+  const { name, attribs, children } = element;
   const href = name === 'a' ? attribs.href : undefined;
   const isFileLink = href !== undefined && getLinkedFileFormat(href.trim()) !== undefined;
   const isPageLink = href !== undefined && !isFileLink;
@@ -37,6 +41,7 @@ function computeStatistics({ name, attribs, children }: Element): TextStatistics
     longestPlainTextLength: 0,
     pageLinkCount: Number(isPageLink),
     fileLinkCount: Number(isFileLink),
+    linkedHeadingCount: 0,
     mediaCount: Number(MEDIA_TAGS.has(name)),
     hasMainElement: name === 'main' || attribs.role === 'main',
     hasArticleMarkup: name === 'h1' || name === 'article',
@@ -50,6 +55,8 @@ function computeStatistics({ name, attribs, children }: Element): TextStatistics
     statistics.plainTextLength += textLength;
     statistics.longestPlainTextLength = Math.max(statistics.longestPlainTextLength, textLength);
   }
+  if (isHeading(element) && statistics.plainTextLength === 0)
+    statistics.linkedHeadingCount = statistics.pageLinkCount;
   return statistics;
 }
 

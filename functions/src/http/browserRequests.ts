@@ -18,6 +18,8 @@ const OMITTED_RESPONSE_HEADERS = [
   'link',
 ];
 
+export type RequestHandler = (request: HTTPRequest) => Promise<void>;
+
 function convertResponse(response: RawResponse): Partial<ResponseForRequest> {
   const headers = Object.entries({ ...response.headers, location: getRedirectUrl(response)?.href }).filter(
     ([name, value]) => value !== undefined && !OMITTED_RESPONSE_HEADERS.includes(name),
@@ -33,7 +35,7 @@ function isMainDocument(request: HTTPRequest): boolean {
  * Returns a handler that answers a page's intercepted requests through `sendRequest`. The handler rejects when
  * the main document fails. A failed subresource fails only within the page, as it would in any browser.
  */
-export function createRequestHandler(sendRequest: RequestSender, signal: AbortSignal) {
+export function createRequestHandler(sendRequest: RequestSender, signal: AbortSignal): RequestHandler {
   let requestCount = 0;
 
   async function forwardRequest(request: HTTPRequest): Promise<Partial<ResponseForRequest>> {

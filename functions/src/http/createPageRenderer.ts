@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'puppeteer-core';
 import { assertHttpProtocol } from './addressPolicy';
-import { createRequestHandler } from './browserRequests';
+import { createRequestHandler, type RequestHandler } from './browserRequests';
 import type { GuardedHttpClient } from './createHttpClient';
 import type { PageRenderer, Resource } from './HttpClient';
 import { DEFAULT_LIMITS } from './limits';
@@ -46,6 +46,7 @@ async function launchBrowser({
   return launch({
     executablePath: typeof executablePath === 'string' ? executablePath : await executablePath(),
     pipe: true,
+    ignoreDefaultArgs: ['--disable-popup-blocking'],
     downloadBehavior: { policy: 'deny' },
     args: [
       ...NETWORK_ISOLATION_ARGUMENTS,
@@ -57,16 +58,26 @@ async function launchBrowser({
   });
 }
 
-async function capturePage(page: Page, url: URL, idleTimeoutMs: number): Promise<Resource> {
-  const { TimeoutError } = await import('puppeteer-core');
-  await page.goto(url.href, { waitUntil: 'domcontentloaded', timeout: 0 });
-  try {
-    await page.waitForNetworkIdle({ idleTime: NETWORK_IDLE_TIME_MS, timeout: idleTimeoutMs });
-  } catch (error) {
-    // A page that polls never becomes idle, and is read as it stands.
-    if (!(error instanceof TimeoutError)) throw error;
+async function capturePage(
+  page: Page,
+  url: URL,
+  handleRequest: RequestHandler,
+  maxWaitMs: number,
+): Promise<Resource> {
+  const monitor = createActivityMonitor();
+  await page.setBypassServiceWorker(true);
+  await page.setRequestInterception(true);
+  const requestFailure = new Promise<never>((_resolve, reject) => {
+    page.on('request', (request) => void monitor.trackRequest(handleRequest(request)).catch(reject));
+  });
+
+  async function readMarkup(): Promise<Buffer> {
+    await page.goto(url.href, { waitUntil: 'domcontentloaded', timeout: 0 });
+    await monitor.waitUntilIdle(NETWORK_IDLE_TIME_MS, maxWaitMs);
+    return Buffer.from(await page.content());
   }
-  const bytes = Buffer.from(await page.content());
+
+  const bytes = await Promise.race([readMarkup(), requestFailure]);
   assertWithinSizeLimit(bytes.length, { url, limits: DEFAULT_LIMITS.page });
   return { url: page.url(), contentType: 'text/html; charset=utf-8', bytes };
 }
@@ -82,14 +93,8 @@ export function createPageRenderer(options: PageRendererOptions): PageRenderer {
       const browser = await launchBrowser(options);
       const controller = new AbortController();
       try {
-        const page = await browser.newPage();
-        await page.setBypassServiceWorker(true);
-        await page.setRequestInterception(true);
         const handleRequest = createRequestHandler(httpClient.sendRequest, controller.signal);
-        const requestFailure = new Promise<never>((_resolve, reject) => {
-          page.on('request', (request) => void handleRequest(request).catch(reject));
-        });
-        const result = Promise.race([capturePage(page, url, timeoutMs / 2), requestFailure]);
+        const result = capturePage(await browser.newPage(), url, handleRequest, timeoutMs / 2);
         return await enforceTimeout(result, url, timeoutMs);
       } finally {
         controller.abort();

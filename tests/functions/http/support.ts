@@ -28,3 +28,10 @@ export function createManualClock() {
     },
   };
 }
+
+/** Allows a test server at its IP address and refuses the same server at `getLocalhostUrl`. */
+export const ipLiteralOnlyPolicy = { ...loopbackAddressPolicy, isHostnameAllowed: () => false };
+
+export function getLocalhostUrl(server: TestServer): string {
+  return server.url.replace('127.0.0.1', 'localhost');
+}

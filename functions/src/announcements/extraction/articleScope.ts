@@ -3,7 +3,7 @@ import { getRegion } from '../../html/boilerplate';
 import { isNonContent } from '../../html/contentFilter';
 import { readContentLines } from '../../html/contentLines';
 import { findClosest, getElementNames, getParentElement, listElements, listSiblings } from '../../html/dom';
-import type { TextLine } from '../../html/text';
+import { joinLines, type TextLine } from '../../html/text';
 import { getTextStatistics } from '../../html/textStatistics';
 import { extractFiles, extractImages } from './attachments';
 import { isProseLine } from './metadataLines';
@@ -11,6 +11,7 @@ import { findHighestScoring } from './collections';
 
 /** This many short lines are a list or a table, and not a byline. */
 const MIN_BODY_LINE_COUNT = 5;
+const MAX_BANNER_TEXT_LENGTH = 200;
 const MIN_SITE_MENU_LINK_COUNT = 4;
 
 const BODY_NAME_PATTERN =
@@ -63,6 +64,13 @@ function isPageLevel({ container, precedingNodes }: Level): boolean {
   return container.name === 'body' || linkCounts.some((count) => count >= MIN_SITE_MENU_LINK_COUNT);
 }
 
+/** A page banner holds the title together with a slogan, a date or the breadcrumbs, and never the body. */
+function isBanner({ container }: Level, lines: TextLine[]): boolean {
+  const hasBody =
+    getTextStatistics(container).fileLinkCount > 0 || joinLines(lines).length > MAX_BANNER_TEXT_LENGTH;
+  return getRegion(container) !== 'content' && !hasBody;
+}
+
 /** Decides whether `level`, with its `lines`, continues the announcement that `scope` holds so far. */
 function continuesScope(scope: ArticleScope, level: Level, lines: TextLine[], baseUrl: string): boolean {
   if (findClosest(level.container, ({ name }) => name === 'article')) return true;
@@ -99,25 +107,19 @@ function trimAfterBodyElement({ nodes, lines }: ArticleScope): TextLine[] {
  * announcement from losing to a longer text elsewhere on the page.
  */
 export function findArticleScope(titleNode: AnyNode, baseUrl: string): ArticleScope {
-  let scope: ArticleScope = { nodes: [], lines: [], precedingNodes: [] };
+  const scope: ArticleScope = { nodes: [], lines: [], precedingNodes: [] };
   for (const level of listLevels(titleNode)) {
     const lines = readContentLines(level.nodes);
-    if (continuesScope(scope, level, lines, baseUrl)) {
-      // A page banner holds the title together with a slogan or a breadcrumb trail.
-      const isBanner = getRegion(level.container) !== 'content' && lines.filter(isProseLine).length <= 1;
-      scope = {
-        nodes: scope.nodes.concat(level.nodes),
-        lines: isBanner ? scope.lines : scope.lines.concat(lines),
-        precedingNodes: isPageLevel(level)
-          ? scope.precedingNodes
-          : level.precedingNodes.concat(scope.precedingNodes),
-      };
-    } else if (isPageLevel(level) || lines.some(isProseLine)) {
-      break;
-    } else {
-      // A level without prose can still hold the list of attachments.
-      scope.nodes = scope.nodes.concat(level.nodes);
+    if (isBanner(level, lines)) {
+      scope.precedingNodes = level.precedingNodes.concat(scope.precedingNodes, level.nodes);
+      continue;
     }
+    const isContinuation = continuesScope(scope, level, lines, baseUrl);
+    if (!isContinuation && (isPageLevel(level) || lines.some(isProseLine))) break;
+    // A level that does not continue the text can still hold the list of attachments.
+    scope.nodes = scope.nodes.concat(level.nodes);
+    if (isContinuation) scope.lines = scope.lines.concat(lines);
+    if (!isPageLevel(level)) scope.precedingNodes = level.precedingNodes.concat(scope.precedingNodes);
   }
   return { ...scope, lines: trimAfterBodyElement(scope) };
 }

@@ -48,3 +48,9 @@ export function groupByKey<Value>(values: Value[], getKey: (value: Value) => unk
   }
   return [...groups.values()];
 }
+
+/** Returns the values that occur in at least `minListCount` of `lists`. */
+export function findCommonValues<Value>(lists: Value[][], minListCount: number): Set<Value> {
+  const counts = countOccurrences(lists.flatMap((values) => [...new Set(values)]));
+  return new Set([...counts].filter(([, count]) => count >= minListCount).map(([value]) => value));
+}

@@ -17,7 +17,7 @@ const PUBLICATION_VERB_PATTERN =
 const NEUTRAL_PREFIX_PATTERN = new RegExp(`(^|[|•·/]|\\btarih|\\bdate)\\W*(${WEEKDAY_SOURCE}\\W*)?$`);
 const NEUTRAL_SUFFIX_PATTERN = /^\W*($|[|•·/]|(\d[\d.]* (kez )?)?(okun|goruntulen)|yazar|ekleyen|kategori)/;
 const OTHER_DATE_LABEL_PATTERN =
-  /(:|\btarihi|\btarihleri|\bguncelle\w+|\bbasvuru|\bbaslangic|\bbitis|\bupdated)$/;
+  /([:;]|\btarihi|\btarihleri|\bguncelle\w+|\bbasvuru|\bbaslangic|\bbitis|\bupdated)$/;
 
 const RELATIVE_TIME_PATTERN = /^((\d{1,3}|bir) [a-z]{2,6} once|bugun|dun)$/;
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
@@ -75,7 +75,8 @@ function joinBadge(foldedTexts: string[], index: number): string | undefined {
   return day && `${parseInt(day)} ${parts.month} ${year ?? ''}`.trim();
 }
 
-function isOtherDateLabel(foldedText: string): boolean {
+/** True for a label that introduces a date other than the publication date: "Son başvuru:". */
+export function isOtherDateLabel(foldedText: string): boolean {
   if (!OTHER_DATE_LABEL_PATTERN.test(foldedText)) return false;
   return !PUBLICATION_LABEL_PATTERN.test(foldedText) && !NEUTRAL_PREFIX_PATTERN.test(foldedText);
 }

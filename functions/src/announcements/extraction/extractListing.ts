@@ -1,6 +1,8 @@
+import { isMarkup } from '../../html/loadHtml';
 import type { Resource } from '../../http/HttpClient';
 import type { FieldMapping } from '../../sources/registry';
 import type { ListingItem } from '../article';
+import { ExtractionError } from './errors';
 import { extractFeedListing } from './feedListing';
 import { extractHtmlListing } from './htmlListing/extractHtmlListing';
 import { disambiguateInlineUrls } from './inlineItemUrl';
@@ -23,6 +25,8 @@ function extractItems(resource: Resource, { now, fieldMapping }: ListingOptions)
     case 'feed':
       return extractFeedListing(resource, now);
     case 'html':
+      if (!isMarkup(resource))
+        throw new ExtractionError(`Listing at ${resource.url} is not HTML, a feed or JSON`);
       return extractHtmlListing(resource, now);
   }
 }

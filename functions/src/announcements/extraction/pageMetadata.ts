@@ -1,5 +1,6 @@
 import { isText, type Element } from 'domhandler';
 import { normalizeWhitespace, readLines } from '../../html/text';
+import { getTextStatistics } from '../../html/textStatistics';
 import { splitLine } from './metadataLines';
 
 const PUBLICATION_META_NAMES = [
@@ -29,7 +30,12 @@ function getRawText(element: Element | undefined): string {
 }
 
 function findLastBreadcrumb(elements: Element[]): string | undefined {
-  const breadcrumbs = elements.find(({ attribs }) => /crumb/i.test(attribs.class ?? ''));
+  const breadcrumbs = elements.find(
+    (element) =>
+      /crumb/i.test(element.attribs.class ?? '') &&
+      element.name !== 'body' &&
+      !getTextStatistics(element).hasArticleMarkup,
+  );
   const text = breadcrumbs && readLines([breadcrumbs]).flatMap(splitLine).at(-1);
   return text?.replace(/^[>»›/| ]+/, '');
 }

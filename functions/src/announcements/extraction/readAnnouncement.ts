@@ -1,7 +1,7 @@
 import type { Attachment } from '../../../../domain/announcement';
 import { detectFileFormat } from '../../documents/text/fileFormat';
 import { getLinkedFileFormat } from '../../html/fileLinks';
-import { decodeLeadingText } from '../../html/loadHtml';
+import { isMarkup } from '../../html/loadHtml';
 import type { Resource } from '../../http/HttpClient';
 import type { Article } from '../article';
 import { getFileTitle } from './attachments';
@@ -23,10 +23,6 @@ async function readDocumentText(resource: Resource): Promise<string> {
   const { extractDocumentText } = await import('../../documents/text/extractDocumentText');
   const { pages } = await extractDocumentText(resource);
   return pages.filter(Boolean).join('\n');
-}
-
-function isMarkup(resource: Resource): boolean {
-  return /^\s*<[!?a-z]/i.test(decodeLeadingText(resource));
 }
 
 /**

@@ -8,6 +8,8 @@ export type FieldRole = 'title' | 'excerpt' | 'metadata';
 
 /** The markup around a field. */
 interface FieldContext {
+  /** The tag names from the outermost element down. One template gives a field the same path in each item. */
+  path: string;
   link?: Element;
   heading?: Element;
   isBold?: boolean;
@@ -30,6 +32,8 @@ const ROLE_PATTERNS: [FieldRole, RegExp][] = [
   ['title', /(?<!sub-?)title|(?<!alt-?)baslik|headline|heading|\b(haber|duyuru)-?adi\b/],
   ['excerpt', /excerpt|summary|\bdesc|ozet|aciklama|\bspot\b|\bintro|\blead\b|card-text/],
 ];
+/** Editors vary these from item to item, so they are no part of a path. */
+const FORMATTING_TAGS = new Set(['b', 'strong', 'i', 'em', 'u', 'font', 'span']);
 const BOLD_TAGS = new Set(['b', 'strong', 'summary', 'dt']);
 const BOLD_NAME_PATTERN = /bold|\bh[1-6]\b/;
 const WORD_PATTERN = /[\p{L}\d]/u;
@@ -44,6 +48,7 @@ function extendContext(context: FieldContext, element: Element): FieldContext {
   const heading = isHeading(element) ? element : undefined;
   const inheritedRole = heading && context.role !== 'title' ? undefined : context.role;
   return {
+    path: FORMATTING_TAGS.has(element.name) ? context.path : `${context.path}/${element.name}`,
     link: element.name === 'a' ? element : context.link,
     heading: heading ?? context.heading,
     isBold: context.isBold || BOLD_TAGS.has(element.name) || BOLD_NAME_PATTERN.test(names),
@@ -113,6 +118,6 @@ export function readTextFields(
     }
   }
 
-  visitNodes(nodes, {});
+  visitNodes(nodes, { path: '' });
   return fields;
 }

@@ -50,7 +50,9 @@ export function completeTitle(title: string, candidates: string[]): string {
 /** Returns the decoded last path segment of `url`, without its extension. */
 export function getUrlStem(url: string): string {
   const segment = new URL(url).pathname.split('/').findLast(Boolean) ?? '';
-  return decodePercentEncoding(segment).replace(/\.\w{2,5}$/, '');
+  return decodePercentEncoding(segment)
+    .normalize('NFC')
+    .replace(/\.\w{2,5}$/, '');
 }
 
 /** Returns the words of the slug in `url`, or none when it is too short to derive from a title. */

@@ -6,6 +6,7 @@ import { getTextKey } from '../titleText';
 import type { ItemBlock } from './itemBlocks';
 
 const MAX_FIELD_COUNT = 40;
+const MIN_BODY_TEXT_LENGTH = 40;
 /** A link with this much text beside it is part of a sentence. */
 const MIN_SURROUNDING_PROSE_LENGTH = 15;
 
@@ -66,4 +67,9 @@ export function readBlockContent(block: ItemBlock, baseUrl: string): BlockConten
       ({ attribs }) => attribs.title ?? attribs['aria-label'] ?? attribs.alt ?? [],
     ),
   };
+}
+
+/** Returns the fields that are long enough to be an excerpt or a paragraph. */
+export function listBodyFields({ fields }: BlockContent, titleField: BlockField | undefined): BlockField[] {
+  return fields.filter((field) => field !== titleField && field.text.length >= MIN_BODY_TEXT_LENGTH);
 }

@@ -1,14 +1,15 @@
 import { normalizeWhitespace } from '../../../html/text';
-import { countOccurrences, removeDuplicates } from '../collections';
-import { findDateText, refineDateText } from '../dateline';
+import { findCommonValues, removeDuplicates } from '../collections';
 import { completeTitle, getTextKey, isGenericLabel } from '../titleText';
-import { readBlockContent, type BlockContent, type BlockField } from './blockContent';
-import type { ItemBlock } from './itemBlocks';
-import { findItemLink, listBodyFields } from './itemLink';
-import { findTitleField } from './itemTitle';
+import { listBodyFields, readBlockContent, type BlockContent, type BlockField } from './blockContent';
+import { getSignature, type ItemBlock } from './itemBlocks';
+import { findItemDateText } from './itemDate';
+import { findItemUrls } from './itemLink';
+import { findTitleFields } from './itemTitle';
 import { separateTitleDates } from './titleDates';
 
-const BULLET_PATTERN = /^[»›>•·►▶→*–-]+ ?/;
+const MIN_NESTED_LIST_LENGTH = 3;
+const BULLET_PATTERN = /^[»›>•·►▶→*–-]+ ?(?!\d+ ?kg)/i;
 
 export interface CandidateItem {
   block: BlockContent;
@@ -21,54 +22,59 @@ export interface CandidateItem {
   hasBodyText: boolean;
 }
 
-interface ListContext {
-  repeatedTextKeys: Set<string>;
-  sharedUrls: Set<string>;
+function isEmphasized({ heading, link, role, isBold }: BlockField): boolean {
+  return heading !== undefined || link !== undefined || role === 'title' || isBold === true;
 }
 
-/** Returns the values that occur in at least `minBlockCount` blocks. */
-function findCommonValues(valuesByBlock: string[][], minBlockCount: number): Set<string> {
-  const counts = countOccurrences(valuesByBlock.flatMap((values) => [...new Set(values)]));
-  return new Set([...counts].filter(([, count]) => count >= minBlockCount).map(([value]) => value));
+/** True when the title is one of several equal links, which makes the block a list and not an item. */
+function holdsList({ fields }: BlockContent, titleField: BlockField): boolean {
+  const links = fields.flatMap(({ link, path }) => (link && path === titleField.path ? link : []));
+  const rowLinks = removeDuplicates(links, ({ parent }) => parent);
+  return new Set(rowLinks.map(({ attribs }) => attribs.href)).size >= MIN_NESTED_LIST_LENGTH;
 }
 
-function readDateText({ fields }: BlockContent, titleField: BlockField | undefined): string | undefined {
-  const texts = fields.map((field) => (field === titleField ? '' : field.text));
-  return refineDateText(
-    findDateText(texts),
-    fields.map(({ lastNode }) => lastNode),
-  );
-}
-
-function readItem(block: BlockContent, { repeatedTextKeys, sharedUrls }: ListContext): CandidateItem[] {
-  const titleField = findTitleField(block, repeatedTextKeys);
-  const url = findItemLink(block, titleField, sharedUrls)?.url;
+function createItem(
+  block: BlockContent,
+  titleField: BlockField | undefined,
+  url: string | undefined,
+): CandidateItem | undefined {
+  if (titleField && holdsList(block, titleField)) return undefined;
   const attributeTexts = block.attributeTexts.map(normalizeWhitespace);
   const title = titleField?.text ?? attributeTexts.find((text) => text && !isGenericLabel(getTextKey(text)));
-  const isTitleMarked =
-    titleField?.heading ?? titleField?.link ?? (titleField?.role === 'title' || titleField?.isBold);
-  if (!title || !(url ?? isTitleMarked)) return [];
-  return [
-    {
-      block,
-      titleField,
-      url,
-      title: completeTitle(title.replace(BULLET_PATTERN, ''), attributeTexts),
-      dateText: readDateText(block, titleField),
-      hasBodyText: listBodyFields(block, titleField).length > 0,
-    },
-  ];
+  const isInlineItem = titleField !== undefined && isEmphasized(titleField);
+  if (!title || (!url && !isInlineItem)) return undefined;
+  return {
+    block,
+    titleField,
+    url,
+    title: completeTitle(title.replace(BULLET_PATTERN, ''), attributeTexts),
+    dateText: findItemDateText(block, titleField),
+    hasBodyText: listBodyFields(block, titleField).length > 0,
+  };
+}
+
+function getMarkupKey({ block, titleField }: CandidateItem): string {
+  return `${getSignature(block.element)} ${titleField?.path}`;
+}
+
+/** An undated row with other markup than the items is a table header, a menu or another part of the page. */
+function removeOutliers(items: CandidateItem[]): CandidateItem[] {
+  const datedItems = items.filter(({ dateText }) => dateText);
+  const itemKeys =
+    datedItems.length > items.length / 2
+      ? new Set(datedItems.map(getMarkupKey))
+      : findCommonValues(
+          items.map((item) => [getMarkupKey(item)]),
+          2,
+        );
+  return items.filter((item) => item.dateText ?? itemKeys.has(getMarkupKey(item)));
 }
 
 /** Reads `itemBlocks` as the items of one list. A block without a title yields no item. */
 export function readCandidateItems(itemBlocks: ItemBlock[], baseUrl: string): CandidateItem[] {
   const blocks = itemBlocks.map((block) => readBlockContent(block, baseUrl));
-  const textKeysByBlock = blocks.map(({ fields }) => fields.map(({ textKey }) => textKey));
-  const urlsByBlock = blocks.map(({ links }) => links.map(({ url }) => url));
-  const context = {
-    repeatedTextKeys: findCommonValues(textKeysByBlock, Math.max(2, blocks.length / 2)),
-    sharedUrls: findCommonValues(urlsByBlock, 2),
-  };
-  const items = blocks.flatMap((block) => readItem(block, context));
-  return separateTitleDates(removeDuplicates(items, (item) => item.url ?? item));
+  const titleFields = findTitleFields(blocks);
+  const urls = findItemUrls(blocks, titleFields);
+  const items = blocks.flatMap((block, index) => createItem(block, titleFields[index], urls[index]) ?? []);
+  return separateTitleDates(removeDuplicates(removeOutliers(items), (item) => item.url ?? item));
 }

@@ -1,17 +1,20 @@
-import { isTag, type AnyNode, type Element } from 'domhandler';
-import { getElementNames, isHeading } from '../../../html/dom';
+import { isTag, isText, type AnyNode, type Element } from 'domhandler';
+import { getOwnRegion } from '../../../html/boilerplate';
+import { getElementNames, isHeading, listElements } from '../../../html/dom';
 import { NON_TEXT_TAGS } from '../../../html/text';
 import { getTextStatistics } from '../../../html/textStatistics';
 import { groupByKey } from '../collections';
 
 /** An element with more links than this holds a list, and is not an item of one. */
 const MAX_BLOCK_LINK_COUNT = 30;
+const MAX_PAGER_TEXT_LENGTH = 20;
 
 const SKIPPED_TAGS = new Set([...NON_TEXT_TAGS, 'thead', 'tfoot']);
 /** Their class names tell rows apart (`odd`, `post-12`) more often than they tell lists apart. */
 const ROW_TAGS = new Set(['li', 'tr', 'article']);
 const STATE_CLASS_PATTERN = /^(odd|even|first|last|active|aktif|current|selected|show|sticky|featured)$/i;
 const ITEM_NAME_PATTERN = /item|post|card|entry|duyuru|haber|news|announcement/;
+const PAGER_HREF_PATTERN = /\b(paged?|sayfa)[=/]\d+\/?$/i;
 
 /** The markup of one candidate item. */
 export interface ItemBlock {
@@ -20,7 +23,8 @@ export interface ItemBlock {
   siblingNodes: AnyNode[];
 }
 
-function getSignature({ name, attribs }: Element): string {
+/** Returns a text that is equal for elements that one template may have produced. */
+export function getSignature({ name, attribs }: Element): string {
   if (!attribs.class || ROW_TAGS.has(name)) return name;
   const className = attribs.class.split(/\s+/).find((token) => token && !STATE_CLASS_PATTERN.test(token));
   return className ? `${name}.${className.replace(/\d+/g, '')}` : name;
@@ -64,24 +68,49 @@ export function findRepeatedGroups(parents: Element[]): Element[][] {
   });
 }
 
-function listSiblingsUntil(
-  element: Element,
-  direction: 'prev' | 'next',
-  boundaries: Set<AnyNode>,
-): AnyNode[] {
-  const siblings: AnyNode[] = [];
-  for (let node = element[direction]; node && !boundaries.has(node); node = node[direction])
-    siblings.push(node);
-  return direction === 'prev' ? siblings.reverse() : siblings;
+type Direction = 'prev' | 'next';
+
+function isPager(element: Element): boolean {
+  const { plainTextLength, pageLinkCount } = getTextStatistics(element);
+  if (pageLinkCount === 0 || plainTextLength > MAX_PAGER_TEXT_LENGTH) return false;
+  return listElements([element]).some(({ attribs }) => PAGER_HREF_PATTERN.test(attribs.href ?? ''));
+}
+
+function endsList(node: AnyNode): boolean {
+  return isTag(node) && (getOwnRegion(node) !== 'content' || isPager(node));
+}
+
+function listSiblingsUntil(element: Element, direction: Direction, members: Set<AnyNode>) {
+  const nodes: AnyNode[] = [];
+  let node = element[direction];
+  for (; node && !members.has(node) && !endsList(node); node = node[direction]) nodes.push(node);
+  return { element, nodes, isBetweenMembers: node !== null && members.has(node) };
+}
+
+function extendBlocks(members: Element[], direction: Direction): ItemBlock[] {
+  const memberSet = new Set(members);
+  const gaps = members.map((member) => listSiblingsUntil(member, direction, memberSet));
+  // The outermost item gets no more nodes than the others, unless it is free text below a heading.
+  const maxNodeCount = gaps.reduce(
+    (count, gap) => (gap.isBetweenMembers ? Math.max(count, gap.nodes.length) : count),
+    0,
+  );
+  return gaps.map(({ element, nodes }) => {
+    const siblingNodes = isHeading(element) ? nodes : nodes.slice(0, maxNodeCount);
+    return { element, siblingNodes: direction === 'prev' ? siblingNodes.reverse() : siblingNodes };
+  });
+}
+
+function hasSiblingContent({ siblingNodes }: ItemBlock): boolean {
+  return siblingNodes.some((node) => (isTag(node) ? hasContent(node) : isText(node) && node.data.trim()));
 }
 
 /** Returns the ways to cut the markup around `group` into blocks that include the nodes between its members. */
 export function listExtendedBlocks(group: Element[]): ItemBlock[][] {
   const members = group.filter((element) => isHeading(element) || countLinks(element) > 0);
   if (!isRepeated(members)) return [];
-  const boundaries = new Set<AnyNode>(members);
-  const directions = members.every(isHeading) ? (['next'] as const) : (['next', 'prev'] as const);
-  return directions.map((direction) =>
-    members.map((element) => ({ element, siblingNodes: listSiblingsUntil(element, direction, boundaries) })),
-  );
+  const directions: Direction[] = ['next', 'prev'];
+  return directions
+    .map((direction) => extendBlocks(members, direction))
+    .filter((blocks) => blocks.some(hasSiblingContent));
 }

@@ -1,4 +1,4 @@
-import { findHighestScoring, sumWeights } from '../collections';
+import { findCommonValues, findHighestScoring, sumWeights } from '../collections';
 import { isDateText } from '../dateline';
 import { getSlugWords, getTextKey, isActionLabel, isGenericLabel, measureSimilarity } from '../titleText';
 import type { BlockContent, BlockField } from './blockContent';
@@ -31,9 +31,11 @@ function canBeTitle({ text, textKey, heading, link }: BlockField): boolean {
   return !isDateText(text);
 }
 
-/** `repeatedTextKeys` are the texts that most items of the list share, such as a category or a department. */
-export function findTitleField(block: BlockContent, repeatedTextKeys: Set<string>): BlockField | undefined {
-  const candidates = block.fields.filter(canBeTitle);
+function chooseTitleField(
+  block: BlockContent,
+  candidates: BlockField[],
+  repeatedTextKeys: Set<string>,
+): BlockField | undefined {
   if (candidates.length <= 1) return candidates[0];
   const slugWords = findHighestScoring(
     block.links.map(({ url }) => getSlugWords(url)),
@@ -58,5 +60,34 @@ export function findTitleField(block: BlockContent, repeatedTextKeys: Set<string
       hasMetadataRole: field.role === 'metadata',
       isGenericLabel: isGenericLabel(field.textKey),
     }),
+  );
+}
+
+function getPosition(field: BlockField, candidates: BlockField[]): string {
+  const similarFields = candidates.filter(
+    ({ path, role, isBold }) => path === field.path && role === field.role && isBold === field.isBold,
+  );
+  return [field.path, field.role, field.isBold, similarFields.indexOf(field)].join();
+}
+
+/** Returns the title of each block. Where a block is ambiguous, the position in the other blocks decides. */
+export function findTitleFields(blocks: BlockContent[]): (BlockField | undefined)[] {
+  const majorityCount = Math.floor(blocks.length / 2) + 1;
+  const candidateLists = blocks.map(({ fields }) => fields.filter(canBeTitle));
+  // A text that most items share is a category or a department.
+  const repeatedTextKeys = findCommonValues(
+    candidateLists.map((fields) => fields.map(({ textKey }) => textKey)),
+    Math.max(2, majorityCount),
+  );
+  const choices = blocks.map((block, index) => {
+    const candidates = candidateLists[index] ?? [];
+    return { candidates, field: chooseTitleField(block, candidates, repeatedTextKeys) };
+  });
+
+  const positions = choices.map(({ candidates, field }) => (field ? [getPosition(field, candidates)] : []));
+  const commonPositions = findCommonValues(positions, majorityCount);
+  return choices.map(
+    ({ candidates, field }) =>
+      candidates.find((candidate) => commonPositions.has(getPosition(candidate, candidates))) ?? field,
   );
 }

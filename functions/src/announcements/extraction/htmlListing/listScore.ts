@@ -2,6 +2,7 @@ import type { Element } from 'domhandler';
 import { getRegion, type Region } from '../../../html/boilerplate';
 import { findClosest, getElementNames, getParentElement } from '../../../html/dom';
 import { countOccurrences, sumWeights } from '../collections';
+import { isActionLabel } from '../titleText';
 import type { CandidateItem } from './candidateItems';
 
 /** A menu entry scores about 0.2, a bare headline 1, and a dated card 3. */
@@ -10,14 +11,15 @@ const ITEM_WEIGHTS = { titleLength: 1, hasDate: 1.5, hasBodyText: 0.3, hasTitleM
 const TITLE_LENGTH_VALUES = [0, 0.05, 0.1, 0.3, 0.6];
 const UNLINKED_ITEM_FACTOR = 0.6;
 const SINGLE_ITEM_FACTOR = 0.5;
+const MAX_TEASER_FIELD_COUNT = 12;
 const TOPIC_MATCH_FACTOR = 1.5;
 
 /** The farther a list is from the content, the more its items must look like announcements. */
-const REGION_RULES: Record<Region, { factor: number; minMeanScore: number }> = {
-  content: { factor: 1, minMeanScore: 0.6 },
-  slider: { factor: 0.6, minMeanScore: 0.7 },
-  sidebar: { factor: 0.3, minMeanScore: 0.8 },
-  navigation: { factor: 0.1, minMeanScore: 2 },
+const REGION_RULES: Record<Region, { factor: number; minMeanScore: number; maxCountedItems: number }> = {
+  content: { factor: 1, minMeanScore: 0.6, maxCountedItems: Infinity },
+  slider: { factor: 0.6, minMeanScore: 0.7, maxCountedItems: 6 },
+  sidebar: { factor: 0.25, minMeanScore: 0.8, maxCountedItems: 6 },
+  navigation: { factor: 0.1, minMeanScore: 2, maxCountedItems: 20 },
 };
 
 const ANNOUNCEMENT_TOPIC_PATTERN = /duyuru|announce/i;
@@ -41,15 +43,13 @@ function countMostCommon(values: string[]): number {
 /** Links to sponsors and other institutions each have a host of their own. */
 function getSameHostShare(items: CandidateItem[]): number {
   const hosts = items.flatMap(({ url, dateText }) => (url && !dateText ? new URL(url).hostname : []));
-  return 1 - (hosts.length - countMostCommon(hosts)) / items.length;
+  return 1 - Math.max(new Set(hosts).size - 1, 0) / items.length;
 }
 
 /** One template gives its items the same markup, whereas the sections of a page differ. Returns 0 to 1. */
 function measureUniformity(items: CandidateItem[]): number {
   if (items.length === 1) return 1;
-  const markupKeys = items.map(({ titleField, dateText }) =>
-    [titleField?.heading?.name, titleField?.role, dateText !== undefined].join(),
-  );
+  const markupKeys = items.map(({ titleField }) => [titleField?.heading?.name, titleField?.role].join());
   return Math.sqrt((countMostCommon(markupKeys) - 1) / (items.length - 1));
 }
 
@@ -62,6 +62,13 @@ function matchesPageTopic({ block, url = '' }: CandidateItem, pageUrl: string): 
   return pattern.test(url) || findClosest(block.element, hasTopicName) !== undefined;
 }
 
+/** Without repetition, only a dated block with a linked title or a "Devamı" link counts as a list. */
+function isTeaser({ url, dateText, titleField, block }: CandidateItem): boolean {
+  const hasActionLink = block.fields.some(({ link, textKey }) => link && isActionLabel(textKey));
+  const isSmall = block.fields.length <= MAX_TEASER_FIELD_COUNT;
+  return Boolean(url && dateText && isSmall && (titleField?.link ?? hasActionLink));
+}
+
 /** The item's own names do not count, because `menu-item` and `slide` also style real lists. */
 export function getItemRegion({ block }: CandidateItem): Region {
   return getRegion(getParentElement(block.element) ?? block.element);
@@ -71,14 +78,14 @@ export function getItemRegion({ block }: CandidateItem): Region {
 export function scoreList(items: CandidateItem[], pageUrl: string): number {
   const [firstItem] = items;
   if (!firstItem) return 0;
-  const { factor, minMeanScore } = REGION_RULES[getItemRegion(firstItem)];
+  const { factor, minMeanScore, maxCountedItems } = REGION_RULES[getItemRegion(firstItem)];
   const totalScore = items.reduce((sum, item) => sum + scoreItem(item), 0);
   const meanScore = (totalScore / items.length) * getSameHostShare(items) * measureUniformity(items);
   const isSingleItem = items.length === 1;
-  if (meanScore < minMeanScore || (isSingleItem && !firstItem.dateText)) return 0;
+  if (meanScore < minMeanScore || (isSingleItem && !isTeaser(firstItem))) return 0;
 
   // The square root keeps a long list of weak items from outscoring a short list of strong ones.
-  const sizeFactor = isSingleItem ? SINGLE_ITEM_FACTOR : Math.sqrt(items.length);
+  const sizeFactor = isSingleItem ? SINGLE_ITEM_FACTOR : Math.sqrt(Math.min(items.length, maxCountedItems));
   const topicShare = items.filter((item) => matchesPageTopic(item, pageUrl)).length / items.length;
   return meanScore * sizeFactor * factor * (topicShare > 0.5 ? TOPIC_MATCH_FACTOR : 1);
 }
