@@ -42,12 +42,6 @@ export function countByKind(documents: readonly LibraryDocument[]): Record<Docum
   return counts;
 }
 
-export function countByFederation(documents: readonly LibraryDocument[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { federationId } of documents) counts.set(federationId, (counts.get(federationId) ?? 0) + 1);
-  return counts;
-}
-
 function getChangeTime({ changedAt }: LibraryDocument): number {
   return changedAt ? Date.parse(changedAt) : 0;
 }

@@ -41,7 +41,10 @@ export async function loadLibrary(core: CoreModel, { documentFiles }: LibrarySer
   core.isOnline.subscribe((isOnline) => {
     if (isOnline) downloads.retryOfflineFailures();
   });
-  runInBackground('Deleting incomplete downloads', copyStorage.deleteUnreferencedFiles());
+  // After a failed read, every complete copy would look unreferenced too.
+  if (!localDocuments.wasUnreadable) {
+    runInBackground('Deleting incomplete downloads', copyStorage.deleteUnreferencedFiles());
+  }
 
   return {
     localDocuments,
@@ -56,4 +59,3 @@ export async function loadLibrary(core: CoreModel, { documentFiles }: LibrarySer
     readFoldedPages: (documentId: string) => copyStorage.readContent(documentId, 'foldedPages'),
   };
 }
-export type Library = Awaited<ReturnType<typeof loadLibrary>>;

@@ -1,6 +1,8 @@
 import { createElement, useImperativeHandle, useState } from 'react';
 
 export const PDF_BODY = '%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n';
+const DOCX_BODY = 'PK\x03\x04word/document.xmlPK\x05\x06';
+export const NEW_VERSION = { contentHash: 'hash-2', changedAt: '2027-02-28T01:10:00.000Z' };
 
 /** Stores bodies as Latin-1 strings in the in-memory file storage. */
 function createTestDocumentFiles({ fileStorage, device }) {
@@ -9,7 +11,7 @@ function createTestDocumentFiles({ fileStorage, device }) {
     sharedFiles: [],
     freeSpaceBytes: 1_000_000_000,
     /** Replace it to change what the sites answer. It receives the URL and `{ path, onProgress }`. */
-    handleRequest: async () => PDF_BODY,
+    handleRequest: async (url) => (url.endsWith('.docx') ? DOCX_BODY : PDF_BODY),
 
     async downloadFile(url, path, { signal, onProgress }) {
       if (signal.aborted || !device.isOnline) throw new Error(`Request for ${url} was not sent`);

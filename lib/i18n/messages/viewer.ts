@@ -6,6 +6,7 @@ export const viewerMessages = {
     notDownloaded: 'Cihazda kopyası yok',
     notFound: { title: 'Belge bulunamadı', message: 'Bağlantı eski olabilir. Belgeyi kütüphanede arayın.' },
     download: {
+      title: 'Belge indirilmedi',
       message: 'Bir kez indirilen belge çevrimdışı da açılır.',
       failure: {
         offline: 'Bu belge cihazınıza indirilmedi. İnternete bağlandığınızda indirme başlar.',
@@ -18,6 +19,11 @@ export const viewerMessages = {
       openInBrowser: 'Tarayıcıda aç',
     },
     outdated: 'Eski sürümü okuyorsunuz',
+    newVersion: 'Yeni sürüm: {{status}}',
+    removed: {
+      copy: 'Bu kopya artık yürürlükte olmayabilir.',
+      noCopy: 'Federasyon bu belgeyi sitesinden kaldırdı ve cihazınızda kopyası yok.',
+    },
     unreadable: {
       title: 'Belge açılamadı',
       message: 'Cihazdaki kopya bozulmuş olabilir.',
@@ -50,9 +56,9 @@ export const viewerMessages = {
     changes: {
       type: { added: 'Eklendi', removed: 'Kaldırıldı', changed: 'Değişti' },
       paragraph: 'Paragraf',
-      dates: '{{detectedDate}} tarihinde fark edildi · önceki sürüm {{previousDate}}',
+      dates: 'Fark edildi: {{detectedDate}} · önceki sürüm: {{previousDate}}',
       earlier: 'Önceki değişiklikler',
-      omitted: '{{count}} değişiklik daha var. Tamamı için belgeyi okuyun.',
+      omitted: '{{count}} değişiklik listeye sığmadı. Tamamı için belgeyi okuyun.',
       sameText: 'Dosya yenilendi, ancak metni aynı. Bir şekil, imza veya sayfa düzeni değişmiş olabilir.',
       notComparable: 'Sürümlerden birinin metni okunamadığı için maddeler karşılaştırılamadı.',
       latestMissing: 'En son değişiklik alınamadı',
@@ -73,6 +79,7 @@ export const viewerMessages = {
       message: 'The link may be out of date. Look for it in the library.',
     },
     download: {
+      title: 'Not downloaded',
       message: 'Once downloaded, a document also opens offline.',
       failure: {
         offline: 'This document has not been downloaded. The download starts when you are back online.',
@@ -86,6 +93,11 @@ export const viewerMessages = {
       openInBrowser: 'Open in browser',
     },
     outdated: 'This is an older version',
+    newVersion: 'New version: {{status}}',
+    removed: {
+      copy: 'This copy may no longer be in force.',
+      noCopy: 'The federation took this document off its site, and your phone has no copy.',
+    },
     unreadable: {
       title: 'Could not open the document',
       message: 'The copy on your phone may be damaged.',
@@ -122,8 +134,8 @@ export const viewerMessages = {
       paragraph: 'Paragraph',
       dates: 'Noticed on {{detectedDate}} · previous version {{previousDate}}',
       earlier: 'Earlier changes',
-      omitted: 'There are {{count}} more changes. Read the document for all of them.',
-      omitted_one: 'There is {{count}} more change. Read the document for all of them.',
+      omitted: '{{count}} changes are not listed. Read the document for all of them.',
+      omitted_one: '{{count}} change is not listed. Read the document for all of them.',
       sameText:
         'The file was replaced, but its text is the same. A diagram, a signature or the layout may differ.',
       notComparable: 'The articles could not be compared, because one version has no readable text.',

@@ -1,0 +1,90 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ArticleChange } from '../../domain/document';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Chip } from '../Chip';
+
+type Segment = ArticleChange['segments'][number];
+
+const CHANGE_TONES = { added: 'success', removed: 'danger', changed: 'accentText' } as const;
+
+/** Each type also differs in its decoration, so that colour is not the only cue. */
+const SEGMENT_PROPS = {
+  unchanged: { color: 'textSecondary' },
+  added: { color: 'success', weight: 'bold', style: { textDecorationLine: 'underline' } },
+  removed: { color: 'danger', style: { textDecorationLine: 'line-through' } },
+} as const;
+
+/** A replaced word and its replacement have no space between them in either version. */
+function needsLeadingSpace(segment: Segment, previous: Segment | undefined): boolean {
+  return (
+    segment.type === 'added' &&
+    previous?.type === 'removed' &&
+    /\S$/.test(previous.text) &&
+    /^\S/.test(segment.text)
+  );
+}
+
+function WordDifference({ segments }: { segments: Segment[] }) {
+  const { t } = useTranslation();
+  const spokenText = segments
+    .map(({ type, text }) =>
+      type === 'unchanged' ? text : ` (${t(`viewer.changes.type.${type}`)}: ${text}) `,
+    )
+    .join('');
+  return (
+    <AppText variant="reading" aria-label={spokenText}>
+      {segments.map((segment, index) => (
+        <Fragment key={index}>
+          {needsLeadingSpace(segment, segments[index - 1]) && ' '}
+          <AppText variant="reading" {...SEGMENT_PROPS[segment.type]}>
+            {segment.text}
+          </AppText>
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+interface ChangeCardProps {
+  change: ArticleChange;
+  /** Omit it when the change's page number belongs to another version than the one that would open. */
+  onOpenPage?: (pageNumber: number) => void;
+}
+
+export function ChangeCard({
+  change: { type, label, heading, pageNumber, segments },
+  onOpenPage,
+}: ChangeCardProps) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="cardTitle" style={styles.title}>
+          {[label, heading].filter(Boolean).join(' · ') || t('viewer.changes.paragraph')}
+        </AppText>
+        <Chip label={t(`viewer.changes.type.${type}`)} tone={CHANGE_TONES[type]} />
+      </View>
+      <WordDifference segments={segments} />
+      {onOpenPage && pageNumber !== undefined && (
+        <Button
+          variant="text"
+          label={t('viewer.page.label', { pageNumber })}
+          trailingIcon="chevron-forward"
+          onPress={() => onOpenPage(pageNumber)}
+          style={styles.pageLink}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingVertical: 14 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  title: { flexGrow: 1, flexBasis: '62%' },
+  pageLink: { alignSelf: 'flex-start', gap: 2, marginTop: -10, marginBottom: -10, paddingHorizontal: 0 },
+});

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+import { FONT_FAMILIES, GAP, getTint } from '../../constants/theme';
+import { useColors } from '../../contexts/ThemeContext';
+import { splitIntoSpans, type TextMatch } from '../../lib/library/findInText';
+import type { Paragraph } from '../../lib/library/paragraphs';
+import { AppText } from '../AppText';
+import { SectionLabel } from '../SectionLabel';
+
+interface TextParagraphProps {
+  paragraph: Paragraph;
+  paragraphIndex: number;
+  /** The matches of the whole document. */
+  matches: readonly TextMatch[];
+  /** Set only on the paragraph that contains it. */
+  activeMatch?: TextMatch;
+}
+
+export const TextParagraph = memo(function TextParagraph({
+  paragraph: { text, pageNumber, isPageStart },
+  paragraphIndex,
+  matches,
+  activeMatch,
+}: TextParagraphProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const ownMatches = matches.filter((match) => match.paragraphIndex === paragraphIndex);
+  const matchStyle = { color: colors.accentText, backgroundColor: getTint(colors, 'accentText') };
+  const activeMatchStyle = { color: colors.onAccent, backgroundColor: colors.accent };
+
+  return (
+    <View style={styles.paragraph}>
+      {isPageStart && <SectionLabel label={t('viewer.page.label', { pageNumber })} />}
+      <AppText variant="reading" color="textSecondary" selectable>
+        {splitIntoSpans(text, ownMatches).map((span, spanIndex) => (
+          <Text
+            key={spanIndex}
+            style={[
+              span.isBold && { color: colors.text, fontFamily: FONT_FAMILIES.bold },
+              span.match && (span.match === activeMatch ? activeMatchStyle : matchStyle),
+            ]}
+          >
+            {span.text}
+          </Text>
+        ))}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  paragraph: { gap: GAP, paddingVertical: 5 },
+});

@@ -1,0 +1,71 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { useTextFind } from '../../hooks/useTextFind';
+import { findPageStartIndex, splitIntoParagraphs, type Paragraph } from '../../lib/library/paragraphs';
+import { FindBar } from './FindBar';
+import { PAGE_INDICATOR_CLEARANCE, PageIndicator } from './PageIndicator';
+import { TextParagraph } from './TextParagraph';
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 20, minimumViewTime: 100 };
+
+export interface TextReaderProps {
+  pages: string[];
+  pageNumber: number;
+  initialQuery: string;
+  onPageChange: (pageNumber: number) => void;
+}
+
+export function TextReader({ pages, pageNumber, initialQuery, onPageChange }: TextReaderProps) {
+  const listRef = useRef<FlashListRef<Paragraph>>(null);
+  const paragraphs = useMemo(() => splitIntoParagraphs(pages), [pages]);
+  const find = useTextFind(paragraphs, pageNumber, initialQuery);
+  const { matches, activeMatch } = find;
+  const [initialIndex] = useState(
+    () => activeMatch?.paragraphIndex ?? findPageStartIndex(paragraphs, pageNumber),
+  );
+  const [isListLoaded, setIsListLoaded] = useState(false);
+
+  useEffect(() => {
+    if (isListLoaded && activeMatch)
+      void listRef.current?.scrollToIndex({ index: activeMatch.paragraphIndex });
+  }, [isListLoaded, activeMatch]);
+
+  function goToPage(nextPageNumber: number): void {
+    void listRef.current?.scrollToIndex({ index: findPageStartIndex(paragraphs, nextPageNumber) });
+    onPageChange(nextPageNumber);
+  }
+
+  function handleViewableItemsChange({ viewableItems }: { viewableItems: ViewToken<Paragraph>[] }): void {
+    if (viewableItems[0]) onPageChange(viewableItems[0].item.pageNumber);
+  }
+
+  return (
+    <>
+      <FindBar {...find} />
+      <FlashList
+        ref={listRef}
+        data={paragraphs}
+        renderItem={({ item, index }) => (
+          <TextParagraph
+            paragraph={item}
+            paragraphIndex={index}
+            matches={matches}
+            activeMatch={activeMatch?.paragraphIndex === index ? activeMatch : undefined}
+          />
+        )}
+        initialScrollIndex={initialIndex}
+        onLoad={() => setIsListLoaded(true)}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChange}
+        contentContainerStyle={styles.content}
+      />
+      <PageIndicator pageNumber={pageNumber} pageCount={pages.length} onSelect={goToPage} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: PAGE_INDICATOR_CLEARANCE },
+});

@@ -1,0 +1,169 @@
+import type { PreviewSession } from '../../../dev/preview/previewSession';
+import type { LibraryDocument } from '../../../domain/document';
+import {
+  relaunchAt,
+  relaunchWithEditedRecords,
+  reopenEditedCopy,
+  waitForDownloads,
+} from '../documentActions';
+import { findSampleRecord, type Scenario } from '../scenario';
+
+type Step = Scenario['reachState'];
+
+function chainSteps(...steps: Step[]): Step {
+  return async (session) => {
+    for (const step of steps) await step(session);
+  };
+}
+
+const waitForPdf: Step = ({ page }) => page.locator('canvas[aria-busy=false]').first().waitFor();
+const waitForReader: Step = ({ page }) => page.getByRole('searchbox').waitFor();
+const waitForFailure: Step = ({ waitForText, t }) => waitForText(t('library.download.failed'));
+const showText: Step = ({ pressRadio, t }) => pressRadio(t('viewer.tab.text'));
+const showChanges: Step = ({ pressRadio, t }) => pressRadio(t('viewer.tab.changes'));
+
+async function submitPageNumber({ page, pressButton, t }: PreviewSession, text: string): Promise<void> {
+  await pressButton(t('viewer.page.jump'));
+  await page.getByRole('textbox').fill(text);
+  await page.keyboard.press('Enter');
+}
+
+function createReadingScenarios(path: string): Scenario[] {
+  const steps: Record<string, Step> = {
+    pdf: waitForPdf,
+    'pdf-page': chainSteps(waitForPdf, (session) => submitPageNumber(session, '2')),
+    'page-invalid': chainSteps(waitForPdf, (session) => submitPageNumber(session, '99')),
+    text: chainSteps(showText, waitForReader),
+    'text-page': chainSteps(waitForPdf, (session) => submitPageNumber(session, '2'), showText, waitForReader),
+    'text-find': chainSteps(showText, async ({ page, pressButton, t }) => {
+      await page.getByRole('searchbox').fill('vize');
+      await pressButton(t('viewer.find.next'));
+    }),
+    'text-no-match': chainSteps(showText, ({ page }) => page.getByRole('searchbox').fill('zeplin')),
+    outdated: chainSteps(
+      (session) => reopenEditedCopy(session, (entry) => ({ ...entry, downloadedHash: 'previous' })),
+      waitForPdf,
+    ),
+    removed: chainSteps(
+      (session) =>
+        reopenEditedCopy(session, (entry) => ({
+          ...entry,
+          documentId: 'removed',
+          snapshot: { ...entry.snapshot, id: 'removed', removedAt: entry.downloadedAt },
+        })),
+      waitForPdf,
+    ),
+  };
+  return Object.entries(steps).map(([name, reachState]) => ({ name: `viewer-${name}`, path, reachState }));
+}
+
+function createDownloadScenarios(path: string): Scenario[] {
+  const waitForProgress: Step = ({ waitForText }) => waitForText(/62/);
+  const createScenario = (name: string, fault: string, reachState: Step): Scenario => ({
+    name: `viewer-download-${name}`,
+    path,
+    storage: { 'preview.downloads': fault },
+    reachState,
+  });
+  const removePorts: Step = (session) =>
+    relaunchWithEditedRecords(session, 'documents', (json) => json.replace(/(http:\/\/[\d.]+):\d+/g, '$1'));
+
+  return [
+    createScenario('progress', 'stalled', waitForProgress),
+    createScenario(
+      'cancelled',
+      'stalled',
+      chainSteps(waitForProgress, ({ pressButton, t }) => pressButton(t('common.cancel'))),
+    ),
+    createScenario('failed', 'failing', waitForFailure),
+    createScenario('error-page', 'errorPage', waitForFailure),
+    createScenario('disk-full', 'diskFull', waitForFailure),
+    {
+      ...createScenario('cleartext', 'failing', chainSteps(removePorts, waitForFailure)),
+      network: 'offline',
+    },
+  ];
+}
+
+/** Puts a revision without a change in the text before the stored ones. */
+function prependSameTextRevision(json: string): string {
+  const sameTextJson = json
+    .replace(/(Count":\{"integerValue":)"\d+"/g, '$1"0"')
+    .replace('"changes":', '"changes":{"arrayValue":{}},"unusedChanges":');
+  return `${sameTextJson.slice(0, -1)},${json.slice(1).replace(/("contentHash":\{"stringValue":")/, '$1previous')}`;
+}
+
+function createChangeScenarios(path: string): Scenario[] {
+  return [
+    { name: 'viewer-changes', path, reachState: chainSteps(waitForDownloads, showChanges) },
+    {
+      name: 'viewer-changes-history',
+      path,
+      network: 'offline',
+      reachState: chainSteps(
+        (session) => relaunchWithEditedRecords(session, 'revisions', prependSameTextRevision),
+        waitForDownloads,
+        showChanges,
+      ),
+    },
+  ];
+}
+
+export function createViewerScenarios(
+  documents: LibraryDocument[],
+  amendedDocument: LibraryDocument,
+): Scenario[] {
+  const path = `documents/${amendedDocument.id}`;
+  const findPath = (isMatch: (document: LibraryDocument) => boolean) =>
+    `documents/${findSampleRecord(documents, isMatch).id}`;
+  const openOffline: Step = async (session) => {
+    await session.waitForFirstSync();
+    await session.setNetwork('offline');
+    await relaunchAt(session, path);
+    await session.waitForText(session.t('library.download.offline'));
+  };
+
+  return [
+    ...createReadingScenarios(path),
+    ...createDownloadScenarios(path),
+    ...createChangeScenarios(path),
+    {
+      name: 'viewer-changes-none',
+      path: findPath(({ changedAt }) => !changedAt),
+      reachState: chainSteps(showChanges, ({ waitForText, t }) =>
+        waitForText(t('viewer.changes.empty.title')),
+      ),
+    },
+    { name: 'viewer-changes-offline', reachState: chainSteps(openOffline, showChanges) },
+    { name: 'viewer-offline', reachState: openOffline },
+    { name: 'viewer-word', path: findPath(({ format }) => format === 'docx'), reachState: waitForReader },
+    { name: 'viewer-web-page', path: findPath(({ format }) => format === 'html'), reachState: waitForReader },
+    {
+      name: 'viewer-scanned',
+      path: findPath(({ textStatus }) => textStatus === 'scanned'),
+      reachState: chainSteps(waitForPdf, showText),
+    },
+    {
+      name: 'viewer-encrypted',
+      path: findPath(({ textStatus }) => textStatus === 'encrypted'),
+      reachState: waitForDownloads,
+    },
+    {
+      name: 'viewer-unreadable',
+      path,
+      storage: { 'preview.pdf': 'unreadable' },
+      reachState: waitForDownloads,
+    },
+    {
+      name: 'viewer-loading',
+      path,
+      network: 'hanging',
+      reachState: ({ waitForText, t }) => waitForText(t('viewer.title')),
+    },
+    {
+      name: 'viewer-not-found',
+      path: 'documents/unknown',
+      reachState: ({ waitForText, t }) => waitForText(t('viewer.notFound.title')),
+    },
+  ];
+}
