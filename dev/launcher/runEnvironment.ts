@@ -5,12 +5,12 @@ import { runFederationTask, runSchedule } from '../emulators/runFunctions';
 import { LIVE_ENTRY_FILE, SIMULATED_ENTRY_FILE, type EmulatorAddress } from '../emulators/settings';
 import { startEmulators } from '../emulators/startEmulators';
 import { startSites } from '../sites/startSites';
+import { connectEmulatorDatabase } from './emulatorDatabase';
 import { waitForFirstRun } from './jobProgress';
 import type { LaunchOptions } from './launchOptions';
 import { applySampleOutages, applySampleRevisions } from './sampleScenario';
 import type { ServiceGroup } from './serviceGroup';
 import { EMULATOR_PORTS, SITES_PORT } from './settings';
-import { createStatusReader } from './sourceStatuses';
 import { startMetro } from './startMetro';
 import { printAddresses, printStatus } from './terminalOutput';
 
@@ -36,8 +36,12 @@ export async function runEnvironment(
 ): Promise<never> {
   const { host, isLive } = options;
   const emulatorAddress = { host, ports: EMULATOR_PORTS };
-  const runJob = (job: SourceJob, federationId: string): Promise<void> =>
-    runFederationTask(emulatorAddress, job, simulator.getSite(federationId).entry);
+  const { readStatuses, markItemsDue } = connectEmulatorDatabase(emulatorAddress);
+
+  async function runJob(job: SourceJob, federationId: string): Promise<void> {
+    if (job === 'announcements') await markItemsDue(federationId);
+    await runFederationTask(emulatorAddress, job, simulator.getSite(federationId).entry);
+  }
 
   // A live crawl needs no simulated site, but still needs the push inbox.
   const simulator = await startSites({
@@ -63,7 +67,7 @@ export async function runEnvironment(
 
   const progressOptions = {
     federationCount: BUNDLED_FEDERATIONS.length,
-    readStatuses: createStatusReader(emulators),
+    readStatuses,
     reportProgress: printStatus,
     signal,
   };

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
 import { LOOPBACK_HOST, PROJECT_DIRECTORY } from '../emulators/settings';
+import { EXPO_CLI_FILE, UNATTENDED_EXPO_ENVIRONMENT } from '../expoCli';
 import type { LaunchOptions } from './launchOptions';
 import { EMULATOR_PORTS, METRO_PORTS, SITES_PORT } from './settings';
 
@@ -10,9 +10,9 @@ const STOP_TIMEOUT_MS = 5000;
 
 function createEnvironment({ host, isLive }: LaunchOptions): Record<string, string> {
   return {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
+    ...UNATTENDED_EXPO_ENVIRONMENT,
+    // Expo would otherwise write a tsconfig.json into each entry directory.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
     EXPO_PUBLIC_DEV_HOST: host,
     EXPO_PUBLIC_AUTH_PORT: String(EMULATOR_PORTS.auth),
@@ -26,7 +26,7 @@ function createEnvironment({ host, isLive }: LaunchOptions): Record<string, stri
 /** Serves `dev/<entryName>` and prints Metro's output with that name as a prefix. */
 export function startMetro(entryName: keyof typeof METRO_PORTS, options: LaunchOptions) {
   const args = [
-    createRequire(import.meta.url).resolve('expo/bin/cli'),
+    EXPO_CLI_FILE,
     'start',
     `dev/${entryName}`,
     `--port=${METRO_PORTS[entryName]}`,

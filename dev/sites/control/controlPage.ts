@@ -16,6 +16,9 @@ interface RecordRow {
   isInactive: boolean;
 }
 
+const INSTRUCTIONS =
+  'Change the site, run the matching job, then refresh the app. A removal takes two runs. An edit to an item older than 30 days can go unnoticed.';
+
 const ACTION_LABELS: Record<RecordAction, string> = {
   reviseItem: 'Revise',
   moveDeadline: `Deadline +${POSTPONEMENT_DAYS} days`,
@@ -109,7 +112,7 @@ export function renderControlPage(
     <body><nav><h2>Simulated sites</h2>${sites.map((other) => renderSiteLink(other, other === site)).join('')}</nav>
     <main><h1>${escapeHtml(site.entry.federation.name)}</h1>
     <p>${renderLink({ path: site.origin, text: site.origin })} · ${site.getProfile().platform}</p>
-    <p role="status">${escapeHtml(message ?? 'Change the site, run the matching job, then refresh the app. A removal takes two runs.')}</p>
+    <p role="status">${escapeHtml(message ?? INSTRUCTIONS)}</p>
     <section>
       <h3>Run now</h3><div>${SOURCE_JOBS.map((job) => renderButton(`Crawl ${job}`, { action: 'runJob', job })).join('')}</div>
       <h3>New item</h3><form method="post">

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
 const FONT_MODULES = {
   regular: '@expo-google-fonts/archivo/400Regular/Archivo_400Regular.ttf',
@@ -10,7 +11,7 @@ type FontWeight = keyof typeof FONT_MODULES;
 const fontCache: Partial<Record<FontWeight, Font>> = {};
 
 function loadFont(weight: FontWeight): Font {
-  const font = openSync(createRequire(import.meta.url).resolve(FONT_MODULES[weight]));
+  const font = createFont(readFileSync(createRequire(import.meta.url).resolve(FONT_MODULES[weight])));
   if (!('layout' in font)) throw new TypeError(`${FONT_MODULES[weight]} is a font collection`);
   // A glyph keeps the code points of its first lookup. Without this loop, a "G" that is first used as a
   // component of "Ğ" has none, and is missing from the text layer of every later PDF.

@@ -117,7 +117,7 @@ export const ATHLETIC_SPORTS: Record<string, Sport> = {
   'universite-sporlari': {
     kind: 'individual',
     disciplines: ['Atletizm', 'Yüzme', 'Masa Tenisi', 'Badminton', 'Judo'],
-    ageGroups: ['Üniversiteler Arası'],
+    ageGroups: ['Kadınlar', 'Erkekler'],
     cities: ['Eskişehir', 'Ankara', 'Erzurum', 'Antalya', 'Isparta'],
     venue: 'Kampüs Spor Merkezi',
     rules: [

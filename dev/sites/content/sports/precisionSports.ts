@@ -76,7 +76,7 @@ export const PRECISION_SPORTS: Record<string, Sport> = {
   bric: {
     kind: 'individual',
     disciplines: ['Açık İkili', 'Karışık İkili', 'Dörtlü Takımlar'],
-    ageGroups: ['26 Yaş Altı', 'Senyörler', 'Kulüpler Arası'],
+    ageGroups: ['26 Yaş Altı', 'Senyörler', 'Büyükler'],
     cities: ['Antalya', 'İzmir', 'Ankara', 'Ayvalık', 'Eskişehir'],
     venue: 'Kongre Merkezi',
     rules: [

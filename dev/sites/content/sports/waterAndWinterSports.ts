@@ -78,7 +78,7 @@ export const WATER_AND_WINTER_SPORTS: Record<string, Sport> = {
   yelken: {
     kind: 'individual',
     disciplines: ['Optimist', 'ILCA 6', 'Rüzgâr Sörfü'],
-    ageGroups: ['Gençler', 'Kulüpler Arası'],
+    ageGroups: ['Yıldızlar', 'Gençler'],
     cities: ['Bodrum', 'Çeşme', 'Urla', 'Mersin', 'Tekirdağ'],
     venue: 'Yelken Merkezi',
     rules: [

@@ -23,7 +23,7 @@ export const COMPETITION_NEWS: ItemTemplate[] = [
   },
   {
     title: '{lastEvent} [sona erdi|tamamlandı]',
-    body: '{lastCity:gen} ev sahipliği yaptığı organizasyona {clubCount} kulüpten {athleteCount} sporcu katıldı. İl sıralamasında ilk iki basamağı {city} ve {otherCity} aldı.\nDereceye girenlere ödülleri kapanış töreninde verildi.',
+    body: '{lastCity:gen} ev sahipliği yaptığı organizasyona {clubCount} kulüpten {athleteCount} sporcu katıldı. Genel sıralamada ilk iki basamağı {city} ve {otherCity} kulüpleri aldı.\nDereceye girenlere ödülleri kapanış töreninde verildi.',
     sportKinds: COMPETITIVE,
   },
   {

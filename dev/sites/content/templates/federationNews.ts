@@ -33,7 +33,7 @@ export const FEDERATION_NEWS: ItemTemplate[] = [
   },
   {
     title: '[Camiamızın acı kaybı|Başsağlığı]: {man}',
-    body: '{city:loc} uzun yıllar il temsilciliği yapan {man:gen} vefatını üzüntüyle öğrendik. Ailesine, sevenlerine ve camiamıza başsağlığı dileriz.',
+    body: '{city:loc} uzun yıllar kulüp yöneticiliği yapan {man:gen} vefatını üzüntüyle öğrendik. Ailesine, sevenlerine ve camiamıza başsağlığı dileriz.',
   },
   {
     title: 'Milli sporcu bursu için belge teslimi',
