@@ -4,11 +4,11 @@ import { PROJECT_ID, type BackendAddress } from '../../dev/backendAddress';
 import { runFederationTask, runSchedule } from '../../dev/emulators/runFunctions';
 import { LOOPBACK_HOST, SIMULATED_ENTRY_FILE, type EmulatorAddress } from '../../dev/emulators/settings';
 import { startEmulators } from '../../dev/emulators/startEmulators';
+import { connectEmulatorDatabase } from '../../dev/launcher/emulatorDatabase';
 import { waitForFirstRun } from '../../dev/launcher/jobProgress';
 import { applySampleOutages, applySampleRevisions } from '../../dev/launcher/sampleScenario';
 import type { ServiceGroup } from '../../dev/launcher/serviceGroup';
 import { EMULATOR_PORTS, SITES_PORT } from '../../dev/launcher/settings';
-import { createStatusReader } from '../../dev/launcher/sourceStatuses';
 import { printStatus } from '../../dev/launcher/terminalOutput';
 import { startSites } from '../../dev/sites/startSites';
 import { CATALOG_SCHEMAS } from '../../domain/catalog';
@@ -45,9 +45,10 @@ export async function startSampleBackend(
   });
   services.addService('The Firebase CLI', emulators);
 
+  const { readStatuses, markItemsDue } = connectEmulatorDatabase(emulators);
   const progressOptions = {
     federationCount: simulator.registry.length,
-    readStatuses: createStatusReader(emulators),
+    readStatuses,
     reportProgress: printStatus,
     signal,
   };
@@ -56,6 +57,7 @@ export async function startSampleBackend(
     await waitForFirstRun(job, progressOptions);
   }
   for (const { job, federationId } of applySampleRevisions(simulator, new Date())) {
+    if (job === 'announcements') await markItemsDue(federationId);
     await runFederationTask(emulators, job, simulator.getSite(federationId).entry);
   }
   return toBackendAddress(emulators, simulator.port);
