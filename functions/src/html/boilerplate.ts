@@ -75,10 +75,14 @@ function isSiteHeaderOrFooter(element: Element, names: string): boolean {
 
 /** Themes put names such as `right-sidebar` or `header-fixed` on an element that wraps the content too. */
 function isLayoutWrapper(element: Element): boolean {
-  const { hasMainElement, hasArticleMarkup, plainTextLength } = getTextStatistics(element);
-  if (hasMainElement) return true;
-  const body = hasArticleMarkup && findClosest(element, ({ name }) => name === 'body');
-  return body ? plainTextLength > getTextStatistics(body).plainTextLength / 2 : false;
+  const { hasMainElement, hasArticleMarkup, plainTextLength, pageLinkCount } = getTextStatistics(element);
+  const body = findClosest(element, ({ name }) => name === 'body');
+  if (hasMainElement || !body) return hasMainElement;
+  const pageStatistics = getTextStatistics(body);
+  const hasAllLinks =
+    element.name === 'div' && pageLinkCount > 0 && pageLinkCount === pageStatistics.pageLinkCount;
+  if (hasAllLinks && plainTextLength > 0 && plainTextLength === pageStatistics.plainTextLength) return true;
+  return hasArticleMarkup && plainTextLength > pageStatistics.plainTextLength / 2;
 }
 
 /** Templates put a page's own attachments in a box beside the text. */

@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'puppeteer-core';
+import { createActivityMonitor } from './activityMonitor';
 import { assertHttpProtocol } from './addressPolicy';
 import { createRequestHandler, type RequestHandler } from './browserRequests';
 import type { GuardedHttpClient } from './createHttpClient';
@@ -30,7 +31,7 @@ const NETWORK_ISOLATION_ARGUMENTS = [
 export interface PageRendererOptions {
   httpClient: GuardedHttpClient;
   /** A function is called at each render, so a missing browser fails only the sources that need one. */
-  executablePath: string | (() => Promise<string>);
+  executablePath: string | (() => string | Promise<string>);
   /** Additional command-line switches of the browser. */
   browserArguments?: string[];
   timeoutMs?: number;

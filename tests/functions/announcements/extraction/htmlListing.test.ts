@@ -2,7 +2,16 @@ import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import { extractListing } from '../../../../functions/src/announcements/extraction/extractListing';
 import { DATED_LAYOUTS, renderCard, renderRows, ROWS, UNDATED_LAYOUTS } from './listingLayouts';
-import { createResource, getMarchTime, MENU_LIST, NOW, ORIGIN, renderPage, repeatMarkup } from './support';
+import {
+  createResource,
+  getMarchTime,
+  MENU_LINKS,
+  MENU_LIST,
+  NOW,
+  ORIGIN,
+  renderPage,
+  repeatMarkup,
+} from './support';
 
 const TITLES = ROWS.map(({ title }) => title);
 const CARDS = `<div class="row">${renderRows(renderCard)}</div>`;
@@ -40,6 +49,16 @@ describe('layouts', () => {
 
   test('reads a listing with one item', () => {
     expect(extractTitles(renderRows(renderCard, ROWS.slice(0, 1)))).toEqual(TITLES.slice(0, 1));
+  });
+
+  test('reads the only row of a table beside a menu cell', () => {
+    const row = `<tr><td>18.03.2027</td><td><a href="/a">${TITLES[0]}</a></td></tr>`;
+
+    expect(
+      extractTitles(
+        `<table><tr><td>${MENU_LINKS.join('<br>')}</td><td><table>${row}</table></td></tr></table>`,
+      ),
+    ).toEqual(TITLES.slice(0, 1));
   });
 
   test('adds the newest items from a featured block above the list', () => {

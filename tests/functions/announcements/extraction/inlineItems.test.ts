@@ -40,14 +40,17 @@ test.each([
   );
 });
 
-test('reads a file link in the text as an attachment and not as the item URL', () => {
-  const [item] = extractItems(
-    renderRows((row) => `${renderSection(row)}<p><a href="${row.path}.pdf">Reglaman</a></p>`),
-  );
+test.each([
+  ['with', '<div>', '</div>'],
+  ['without', '', ''],
+])('reads a file link as an attachment of an item %s a wrapper', (_, startTag, endTag) => {
+  const renderRow = (row: Row) =>
+    `${startTag}${renderSection(row)}<p><a href="${row.path}/isim-listesi.pdf">İsim listesi</a></p>${endTag}`;
 
-  expect(item).toMatchObject({
+  expect(extractItems(renderRows(renderRow))[0]).toMatchObject({
+    title: ROWS[0]?.title,
     sourceUrl: expect.stringContaining('/duyurular#item-'),
-    content: { attachments: [{ title: 'Reglaman', url: `${ORIGIN}/icerik/90.pdf`, format: 'pdf' }] },
+    content: { attachments: [{ title: 'İsim listesi', url: `${ORIGIN}/icerik/90/isim-listesi.pdf` }] },
   });
 });
 

@@ -123,6 +123,32 @@ export const DATED_LAYOUTS = {
     (row) =>
       `<div><a href="${row.path}">${row.title}</a><div>${row.date} - Eğitim Dairesi Başkanlığı</div></div>`,
   ),
+  'rows with several links of equal markup': `<table>${renderRows(
+    (
+      row,
+    ) => `<tr><td><a href="/birim/${row.index}">Bölge Temsilciliği</a></td><td><a href="${row.path}">${row.title}</a></td>
+      <td><a href="/ek/${row.index}.pdf">Duyuru metni ve ekleri</a></td><td><a href="/il/${row.index}">Rize</a></td><td>${row.date}</td></tr>`,
+  )}</table>`,
+  'a category heading above a linked title': renderRows(
+    (
+      row,
+    ) => `<div class="tile"><h6><a href="/brans/${row.index % 3}">${['Durgun Su', 'Akarsu Slalom', 'Deniz Kanosu'][row.index % 3]}</a></h6>
+      <h4><a href="${row.path}">${row.title}</a></h4><span>${row.date}</span></div>`,
+  ),
+  'separate lists for wide and narrow screens': ['d-none d-md-block', 'd-md-none']
+    .map((className) => `<div class="${className}">${renderRows(renderCard)}</div>`)
+    .join(''),
+  'cards whose link wraps another link': renderRows(
+    (row) =>
+      `<div class="tile"><a href="${row.path}"><div><h4>${row.title}</h4><span>${row.date}</span><a href="${row.path}">Devamı</a></div></a></div>`,
+  ),
+  'a date on its own line within the link': `<div class="list-group">${renderRows(
+    (row) => `<a href="${row.path}"><i class="material-icons">campaign</i> ${row.title}<br>${row.date}</a>`,
+  )}</div>`,
+  'a date within the title element': renderRows(
+    (row) =>
+      `<div class="news"><h4 class="title">${row.date} | <a href="${row.path}">${row.title}</a></h4></div>`,
+  ),
   'a definition list': `<dl>${renderRows((row) => `<dt>${row.date}</dt><dd><a href="${row.path}">${row.title}</a></dd>`)}</dl>`,
   'links between line breaks': `<div>${renderRows((row) => `${row.date} - <a href="${row.path}">${row.title}</a><br>`)}</div>`,
   'headings without a wrapper': `<div>${renderRows(

@@ -8,7 +8,9 @@ import { findItemUrls } from './itemLink';
 import { findTitleFields } from './itemTitle';
 import { separateTitleDates } from './titleDates';
 
-const MIN_NESTED_LIST_LENGTH = 3;
+const MIN_NESTED_LIST_LENGTH = 4;
+/** Up to this many blocks can be the columns or sections of a page. */
+const MAX_PAGE_SECTION_COUNT = 4;
 const BULLET_PATTERN = /^[»›>•·►▶→*–-]+ ?(?!\d+ ?kg)/i;
 
 export interface CandidateItem {
@@ -27,10 +29,12 @@ function isEmphasized({ heading, link, role, isBold }: BlockField): boolean {
 }
 
 /** True when the title is one of several equal links, which makes the block a list and not an item. */
-function holdsList({ fields }: BlockContent, titleField: BlockField): boolean {
-  const links = fields.flatMap(({ link, path }) => (link && path === titleField.path ? link : []));
-  const rowLinks = removeDuplicates(links, ({ parent }) => parent);
-  return new Set(rowLinks.map(({ attribs }) => attribs.href)).size >= MIN_NESTED_LIST_LENGTH;
+function holdsList({ block, titleField }: CandidateItem): boolean {
+  const similarFields = block.fields.filter(
+    ({ path, role }) => path === titleField?.path && role === titleField.role,
+  );
+  const hrefs = similarFields.flatMap(({ link }) => link?.attribs.href ?? []);
+  return new Set(hrefs).size >= MIN_NESTED_LIST_LENGTH;
 }
 
 function createItem(
@@ -38,7 +42,6 @@ function createItem(
   titleField: BlockField | undefined,
   url: string | undefined,
 ): CandidateItem | undefined {
-  if (titleField && holdsList(block, titleField)) return undefined;
   const attributeTexts = block.attributeTexts.map(normalizeWhitespace);
   const title = titleField?.text ?? attributeTexts.find((text) => text && !isGenericLabel(getTextKey(text)));
   const isInlineItem = titleField !== undefined && isEmphasized(titleField);
@@ -76,5 +79,6 @@ export function readCandidateItems(itemBlocks: ItemBlock[], baseUrl: string): Ca
   const titleFields = findTitleFields(blocks);
   const urls = findItemUrls(blocks, titleFields);
   const items = blocks.flatMap((block, index) => createItem(block, titleFields[index], urls[index]) ?? []);
+  if (items.length <= MAX_PAGE_SECTION_COUNT && items.some(holdsList)) return [];
   return separateTitleDates(removeDuplicates(removeOutliers(items), (item) => item.url ?? item));
 }

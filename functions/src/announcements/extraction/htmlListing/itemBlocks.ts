@@ -105,6 +105,13 @@ function hasSiblingContent({ siblingNodes }: ItemBlock): boolean {
   return siblingNodes.some((node) => (isTag(node) ? hasContent(node) : isText(node) && node.data.trim()));
 }
 
+/** Where headings stand between the links, the headings start the items. */
+function isCutAcrossSections(blocks: ItemBlock[]): boolean {
+  const hasSiblingHeading = ({ element, siblingNodes }: ItemBlock) =>
+    !isHeading(element) && siblingNodes.filter(isTag).some(isHeading);
+  return blocks.filter(hasSiblingHeading).length > blocks.length / 2;
+}
+
 /** Returns the ways to cut the markup around `group` into blocks that include the nodes between its members. */
 export function listExtendedBlocks(group: Element[]): ItemBlock[][] {
   const members = group.filter((element) => isHeading(element) || countLinks(element) > 0);
@@ -112,5 +119,5 @@ export function listExtendedBlocks(group: Element[]): ItemBlock[][] {
   const directions: Direction[] = ['next', 'prev'];
   return directions
     .map((direction) => extendBlocks(members, direction))
-    .filter((blocks) => blocks.some(hasSiblingContent));
+    .filter((blocks) => blocks.some(hasSiblingContent) && !isCutAcrossSections(blocks));
 }

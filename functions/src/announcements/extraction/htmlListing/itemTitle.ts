@@ -1,3 +1,4 @@
+import { getLinkedFileFormat } from '../../../html/fileLinks';
 import { findCommonValues, findHighestScoring, sumWeights } from '../collections';
 import { isDateText } from '../dateline';
 import { getSlugWords, getTextKey, isActionLabel, isGenericLabel, measureSimilarity } from '../titleText';
@@ -8,13 +9,15 @@ const COUNTER_PATTERN = /^[\d ]+(yorum|comments?|okunma|goruntulenme|views?|[km]
 
 const TITLE_WEIGHTS = {
   slugSimilarity: 4,
-  isHeading: 3,
+  isHeading: 4,
+  headingLevel: -0.25,
   hasTitleRole: 2,
   isLinked: 2,
   isAttributeText: 1,
   isBold: 1,
   /** Of two otherwise equal fields, the title comes before the excerpt. */
   candidateIndex: -0.3,
+  isFileLink: -1,
   isLong: -1.5,
   isSibling: -2,
   isSingleWord: -2,
@@ -37,18 +40,21 @@ function chooseTitleField(
   repeatedTextKeys: Set<string>,
 ): BlockField | undefined {
   if (candidates.length <= 1) return candidates[0];
-  const slugWords = findHighestScoring(
-    block.links.map(({ url }) => getSlugWords(url)),
-    ({ length }) => length,
-  );
+  // The name of an attached file repeats its own label, and not the item's title.
+  const slugs = block.links
+    .filter(({ url }) => !getLinkedFileFormat(url))
+    .map(({ url }) => getSlugWords(url));
+  const slugWords = findHighestScoring(slugs, ({ length }) => length);
   const attributeKeys = new Set(block.attributeTexts.map(getTextKey));
 
   return findHighestScoring(candidates, (field) =>
     sumWeights(TITLE_WEIGHTS, {
       slugSimilarity: measureSimilarity(field.textKey.split(' '), slugWords ?? []),
       isHeading: field.heading !== undefined,
+      headingLevel: Number(field.heading?.name[1] ?? 0),
       hasTitleRole: field.role === 'title',
       isLinked: field.link !== undefined,
+      isFileLink: getLinkedFileFormat(field.link?.attribs.href ?? '') !== undefined,
       isAttributeText: attributeKeys.has(field.textKey),
       isBold: field.isBold === true,
       candidateIndex: candidates.indexOf(field),
