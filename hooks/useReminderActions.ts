@@ -16,7 +16,7 @@ export function useReminderActions() {
   async function setReminder(reminder: Reminder): Promise<void> {
     // 09:00 can pass between the last render and the tap.
     if (reminder.date < getEarliestReminderDate(new Date())) {
-      toasts.showToast({ message: t('reminder.offsetPassed'), isError: true });
+      toasts.showToast({ message: t('reminder.timePassed'), isError: true });
       return;
     }
     if (!(await planner.saveReminder(reminder))) return;

@@ -42,7 +42,7 @@ export function SheetPicker({
             {renderPicker({ label, value: draftValue, onChange: setDraftValue })}
           </ScreenScrollView>
           <ScreenFooter>
-            <Button label={t('licence.form.select')} onPress={() => confirmValue(draftValue)} />
+            <Button label={t('licence.form.done')} onPress={() => confirmValue(draftValue)} />
           </ScreenFooter>
         </Sheet>
       )}

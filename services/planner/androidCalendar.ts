@@ -1,3 +1,4 @@
+import { isEqual } from 'date-fns';
 import {
   CalendarAccessLevel,
   createCalendar,
@@ -45,31 +46,32 @@ function findOwnCalendar(calendars: ExpoCalendar[]): ExpoCalendar | undefined {
   return ownCalendars.find(({ isPrimary }) => isPrimary) ?? ownCalendars[0];
 }
 
-async function listEvents(calendars: ExpoCalendar[], dates: EventDates): Promise<ExpoCalendarEvent[]> {
+async function listEventsWithSameStart(
+  calendars: ExpoCalendar[],
+  dates: EventDates,
+): Promise<ExpoCalendarEvent[]> {
   const { startDate, endDate } = getAllDayFields(dates);
-  return (await Promise.all(calendars.map((calendar) => calendar.listEvents(startDate, endDate)))).flat();
+  const eventLists = await Promise.all(calendars.map((calendar) => calendar.listEvents(startDate, endDate)));
+  return eventLists.flat().filter((event) => isEqual(event.startDate, startDate));
 }
 
 /**
- * An `entryId` is only trusted within the dates that it was written for: after the phone's calendar storage
- * is reset, the same id can belong to an unrelated event.
+ * An `entryId` is only trusted on an event that starts on the previous or the new first day: after the
+ * phone's calendar storage is reset, the same id can belong to an unrelated event.
  */
 async function findExistingEvent(
   calendars: ExpoCalendar[],
   entry: CalendarEntry,
   previousEntry: WrittenEntry | undefined,
 ): Promise<ExpoCalendarEvent | undefined> {
-  for (const dates of previousEntry ? [previousEntry, entry] : [entry]) {
-    const startTime = getAllDayFields(dates).startDate.getTime();
-    const isEqualEvent = ({ title, location, startDate }: ExpoCalendarEvent) =>
-      title === entry.title &&
-      (location ?? '') === (entry.location ?? '') &&
-      new Date(startDate).getTime() === startTime;
-    const events = await listEvents(calendars, dates);
-    const event = events.find(({ id }) => id === previousEntry?.entryId) ?? events.find(isEqualEvent);
-    if (event) return event;
-  }
-  return undefined;
+  const events = [
+    ...(previousEntry ? await listEventsWithSameStart(calendars, previousEntry) : []),
+    ...(await listEventsWithSameStart(calendars, entry)),
+  ];
+  return (
+    events.find(({ id }) => id === previousEntry?.entryId) ??
+    events.find(({ title, location }) => title === entry.title && (location ?? '') === (entry.location ?? ''))
+  );
 }
 
 /** Android has no write-only access: choosing a calendar already needs READ_CALENDAR. */

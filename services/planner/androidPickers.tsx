@@ -56,7 +56,7 @@ function AndroidDatePicker({ label, placeholder, value, minimumDate, onChange }:
       value: value ? parseISO(value) : new Date(),
       minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
       firstDayOfWeek: MONDAY,
-      positiveButton: { label: t('licence.form.select') },
+      positiveButton: { label: t('licence.form.done') },
       negativeButton: { label: t('common.cancel') },
       onValueChange: (_event, date) => onChange(getLocalDate(date)),
       onError: (error) => logFailure('Opening the date picker', error),

@@ -58,7 +58,7 @@ export const licenceMessages = {
         error: 'Vizenizin bittiği günü seçmelisiniz.',
       },
       pastDate: 'Bu tarih geçmişte kaldığı için hatırlatma kurulmaz.',
-      select: 'Seç',
+      done: 'Tamam',
       save: 'Kaydet',
       discardQuestion: {
         title: 'Kaydetmeden çıkılsın mı?',
@@ -132,7 +132,7 @@ export const licenceMessages = {
         error: 'An expiry date is required.',
       },
       pastDate: 'This date is in the past, so no reminders will be set.',
-      select: 'Select',
+      done: 'Done',
       save: 'Save',
       discardQuestion: {
         title: 'Leave without saving?',

@@ -1,4 +1,12 @@
 import type { SampleCatalog, Scenario } from '../scenario';
-export function createPlannerScenarios(_catalog: SampleCatalog): Scenario[] {
-  return [];
+import { createCalendarScenarios } from './calendar';
+import { createLicenceScenarios } from './licence';
+import { createReminderScenarios } from './reminders';
+
+export function createPlannerScenarios(catalog: SampleCatalog): Scenario[] {
+  return [
+    ...createCalendarScenarios(catalog),
+    ...createLicenceScenarios(catalog),
+    ...createReminderScenarios(catalog),
+  ];
 }
