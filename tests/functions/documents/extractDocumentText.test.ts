@@ -90,6 +90,13 @@ test.each([
   await expect(extractText(bytes.subarray(0, bytes.length * 0.7))).rejects.toThrow(UnreadableDocumentError);
 });
 
+test('reports a scan with the same stamp on every page as scanned', async () => {
+  const header = 'Bu belge güvenli elektronik imza ile imzalanmıştır';
+  const bytes = await createTextPdf({ paragraphs: Array(60).fill(' '), header });
+
+  expect(await extractText(bytes)).toMatchObject({ textStatus: 'scanned' });
+});
+
 test('rejects a PDF that is truncated inside an incremental update', async () => {
   const bytes = Buffer.concat([await createRegulationPdf(), Buffer.from('40 0 obj\n<< /Type /Pa')]);
 

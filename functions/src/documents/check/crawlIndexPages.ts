@@ -56,10 +56,10 @@ async function visitPage(
   const resource = await httpClient.fetchResource(url, 'page');
   assertNotRedirectedHome(url, resource);
   const page = extractDocumentLinks(resource);
-  outcomesByIndexKey.set(indexKey, page.documents.length > 0 ? 'read' : 'empty');
 
   // Menus repeat on every page, so only new links show that a page is an index.
   const newDocuments = page.documents.filter(({ linkUrl }) => !documentsByLinkKey.has(getLinkKey(linkUrl)));
+  outcomesByIndexKey.set(indexKey, newDocuments.length > 0 ? 'read' : 'empty');
   if (isAmbiguous && newDocuments.length < 2) return [];
   if (depth === 0 && newDocuments.length === 0 && page.ownDocument) newDocuments.push(page.ownDocument);
   for (const document of newDocuments)

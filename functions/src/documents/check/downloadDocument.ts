@@ -4,12 +4,13 @@ import { computeHash } from '../../hash';
 import { loadHtml } from '../../html/loadHtml';
 import { extractMainText } from '../../html/mainContent';
 import type { HttpClient, Resource } from '../../http/HttpClient';
+import { DEFAULT_LIMITS } from '../../http/limits';
 import { assertNotRedirectedHome } from '../../sources/homePage';
 import type { DocumentLink } from '../links/extractDocumentLinks';
 import { getDownloadUrl, isDocumentFileUrl } from '../links/fileUrls';
 import { findWrappedFileUrl } from '../links/wrapperPage';
 import { parseKeywordStart } from '../revisions/articleStarts';
-import { UnreadableDocumentError } from '../text/errors';
+import { DocumentTooLargeError, UnreadableDocumentError } from '../text/errors';
 import { detectDocumentFormat } from '../text/fileFormat';
 import { getSimilarity, getWordSet } from '../text/similarity';
 
@@ -63,6 +64,10 @@ export async function downloadDocument(
   if (download.format !== 'html') return download;
 
   assertNotRedirectedHome(download.fileUrl, download.resource);
+  // The request had a file's size limit, because the link did not tell its format.
+  const { maxBytes } = DEFAULT_LIMITS.page;
+  if (download.resource.bytes.length > maxBytes)
+    throw new DocumentTooLargeError(`Page ${linkUrl} exceeds maxBytes=${maxBytes}`);
   const $ = loadHtml(download.resource);
   const wrappedFileUrl = findWrappedFileUrl($, download.resource.url, title);
   if (wrappedFileUrl) return downloadFile(wrappedFileUrl, httpClient);

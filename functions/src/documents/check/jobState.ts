@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { z } from 'zod';
 import { isoDateSchema, timestampSchema, type Timestamp } from '../../../../domain/primitives';
 import type { CatalogStore, ChangeSet } from '../../catalog/CatalogStore';

@@ -35,6 +35,7 @@ export function matchDocument(
 
   const isListed = ({ state }: TrackedDocument) => listing.documentsByLinkKey.has(state.linkKey);
   const fileKey = getLinkKey(download.fileUrl);
+  if (fileKey !== linkKey && listing.documentsByLinkKey.has(fileKey)) return 'duplicate';
   const fileMatch = documents.find(({ record }) => getLinkKey(record.fileUrl) === fileKey);
   if (fileMatch) return isListed(fileMatch) ? 'duplicate' : fileMatch;
 

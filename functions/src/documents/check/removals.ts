@@ -1,4 +1,4 @@
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { Timestamp } from '../../../../domain/primitives';
 import type { ChangeSet } from '../../catalog/CatalogStore';
 import type { DocumentListing } from './crawlIndexPages';

@@ -3,12 +3,15 @@ import { isTag, isText, type AnyNode, type Element, type ParentNode } from 'domh
 import { isInsideBoilerplate } from '../../html/boilerplate';
 import { getBaseUrl, resolveUrl } from '../../html/links';
 import { getBlockText, getInlineText } from '../../html/text';
+import { getTextStatistics } from '../../html/textStatistics';
+import { DocumentTooLargeError } from '../text/errors';
 import { isDocumentFileUrl } from './fileUrls';
 import { findKnownName } from './titleRules';
 import { cleanTitle, MAX_TITLE_LENGTH } from './titles';
 
 /** Regulation pages also open files from scripted buttons and show them in frames. */
 const LINK_SELECTOR = 'a[href], [data-href], [data-url], [onclick], iframe, embed, object';
+const MAX_PAGE_LINK_COUNT = 5000;
 const URL_ATTRIBUTES = ['href', 'data-href', 'data-url', 'data-downloadurl', 'data-src', 'src', 'data'];
 const EMBED_TAGS = new Set(['iframe', 'embed', 'object']);
 const SCRIPTED_URL = /(?:window\.open\(|location(?:\.href)?\s*=)\s*['"]([^'"]+)/;
@@ -16,6 +19,7 @@ const SCRIPTED_URL = /(?:window\.open\(|location(?:\.href)?\s*=)\s*['"]([^'"]+)/
 /** A row or a card can offer one document through several links: view, PDF and Word. */
 const MAX_ROW_LINK_COUNT = 3;
 const MAX_ROW_LINE_COUNT = 12;
+const MAX_ROW_TEXT_LENGTH = 2000;
 const MAX_PRECEDING_NODE_COUNT = 6;
 
 export interface TitledLink {
@@ -48,8 +52,9 @@ function countLinksByNode(elements: Element[]): LinkCounts {
   return linkCounts;
 }
 
-function listNames(nodes: AnyNode | AnyNode[]): string[] {
-  const lines = getBlockText(nodes).split(/[\n\t]/);
+function listNames(node: AnyNode): string[] {
+  if (isTag(node) && getTextStatistics(node).plainTextLength > MAX_ROW_TEXT_LENGTH) return [];
+  const lines = getBlockText(node).split(/[\n\t]/);
   if (lines.length > MAX_ROW_LINE_COUNT) return [];
   return lines
     .filter((line) => line.length <= MAX_TITLE_LENGTH)
@@ -114,14 +119,18 @@ function separateDecorations($: CheerioAPI): void {
 export function extractTitledLinks($: CheerioAPI, pageUrl: string): TitledLink[] {
   separateDecorations($);
   const baseUrl = getBaseUrl($, pageUrl);
-  const links = $(LINK_SELECTOR)
-    .toArray()
-    .flatMap((element) => {
-      const url = getLinkUrl(element, baseUrl);
-      const isEmbedded = EMBED_TAGS.has(element.name);
-      const isFile = element.attribs.type === 'application/pdf' || (url && isDocumentFileUrl(url));
-      return url && (isFile || !isEmbedded) ? [{ element, url, isEmbedded }] : [];
-    });
+  const elements = $(LINK_SELECTOR).toArray();
+  if (elements.length > MAX_PAGE_LINK_COUNT) {
+    throw new DocumentTooLargeError(
+      `Page ${pageUrl} with linkCount=${elements.length} exceeds maxPageLinkCount=${MAX_PAGE_LINK_COUNT}`,
+    );
+  }
+  const links = elements.flatMap((element) => {
+    const url = getLinkUrl(element, baseUrl);
+    const isEmbedded = EMBED_TAGS.has(element.name);
+    const isFile = element.attribs.type === 'application/pdf' || (url && isDocumentFileUrl(url));
+    return url && (isFile || !isEmbedded) ? [{ element, url, isEmbedded }] : [];
+  });
   const linkCounts = countLinksByNode(links.map(({ element }) => element));
   return links.map(({ element, url, isEmbedded }) => {
     const ownTitle = getOwnTitle(element);

@@ -1,5 +1,5 @@
 import { computeHash } from '../../hash';
-import { getContentKey, removeLayout } from './articleText';
+import { getContentKey } from './articleText';
 import { groupBy } from '../../groupBy';
 import { pairSimilarArticles } from './pairSimilarArticles';
 import type { Article } from './splitArticles';
@@ -45,8 +45,7 @@ function listSpans(articles: Article[], maxLength: number): Article[][] {
 
 function matchUnchangedArticles(previous: Article[], current: Article[]): Counterparts {
   const counterparts: Counterparts = new Map();
-  const getSourceKey = (span: Article[]) =>
-    computeHash(span.map(({ sourceText }) => removeLayout(sourceText)).join(''));
+  const getSourceKey = (span: Article[]) => computeHash(span.map(({ sourceKey }) => sourceKey).join(''));
   const passes = [
     // The same text under the same label.
     { spanLength: 1, getKey: getSourceKey },

@@ -6,6 +6,7 @@ import {
   type ArticleStart,
   type StartParser,
 } from './articleStarts';
+import { joinParagraphs, removeLayout } from './articleText';
 import type { Paragraph } from './bodyParagraphs';
 
 const MAX_HEADING_LENGTH = 130;
@@ -16,8 +17,8 @@ export interface Article {
   heading?: string;
   /** The heading and the body, without the label. */
   paragraphs: Paragraph[];
-  /** The text as it is printed, with the label. */
-  sourceText: string;
+  /** The printed text with its label, and without its layout. */
+  sourceKey: string;
 }
 
 /** Consecutive paragraphs that form one article, or that lie outside every article. */
@@ -66,13 +67,16 @@ function createArticle({ start, paragraphs }: Required<Block>): Article {
     number: start.number,
     heading: secondText && isHeading(firstText) ? firstText.replace(/:$/, '') : undefined,
     paragraphs: content,
-    sourceText: paragraphs.map(({ text }) => text).join('\n'),
+    sourceKey: removeLayout(joinParagraphs(paragraphs)),
   };
 }
 
 function splitWithParsers(paragraphs: Paragraph[], [parseStart, ...otherParsers]: StartParser[]): Article[] {
   if (!parseStart)
-    return paragraphs.map((paragraph) => ({ paragraphs: [paragraph], sourceText: paragraph.text }));
+    return paragraphs.map((paragraph) => ({
+      paragraphs: [paragraph],
+      sourceKey: removeLayout(paragraph.text),
+    }));
   return splitBlocks(paragraphs, parseStart).flatMap(({ start, paragraphs: blockParagraphs }) =>
     start
       ? createArticle({ start, paragraphs: blockParagraphs })

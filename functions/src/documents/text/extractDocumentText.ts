@@ -14,8 +14,10 @@ export const TEXT_VERSION = 1;
 
 /** Word and HTML documents have no fixed pages. They are divided at about the length of a printed page. */
 const FLOWING_PAGE_LENGTH = 3000;
-/** The text layer of a scan holds at most a stamp or a page number. */
+
 const MIN_LETTER_COUNT = 30;
+const MAX_STAMP_LENGTH = 500;
+const MAX_COVER_PAGE_SHARE = 0.2;
 
 export interface DocumentText {
   format: DocumentFormat;
@@ -68,8 +70,15 @@ async function readPages(resource: Resource, format: DocumentFormat): Promise<st
   }
 }
 
+/** The text layer of a scan holds at most a cover page, page numbers, or one stamp on every page. */
 function hasText(pages: string[]): boolean {
-  return pages.some((page) => page.replace(/\P{L}+/gu, '').length >= MIN_LETTER_COUNT);
+  const pageLetters = pages.map((page) => page.replace(/\P{L}+/gu, ''));
+  const isStamp =
+    pages.length > 1 &&
+    new Set(pageLetters).size === 1 &&
+    pages.every((page) => page.length < MAX_STAMP_LENGTH);
+  const textPageCount = pageLetters.filter((letters) => letters.length >= MIN_LETTER_COUNT).length;
+  return !isStamp && textPageCount > pages.length * MAX_COVER_PAGE_SHARE;
 }
 
 /** Rejects with an `UnreadableDocumentError` when the bytes are corrupt, too large or of another format. */
