@@ -133,3 +133,11 @@ export function findDateMentions(text: string): DateMention[] {
   }
   return mentions;
 }
+
+/** Returns `text` with "#" in place of each of its `mentions`. */
+export function maskDateMentions(text: string, mentions: DateMention[]): string {
+  const gapStartIndexes = [0, ...mentions.map(({ endIndex }) => endIndex)];
+  return gapStartIndexes
+    .map((startIndex, index) => text.slice(startIndex, mentions[index]?.startIndex))
+    .join('#');
+}

@@ -1,17 +1,17 @@
-/** Folded spellings, one row per month. The first of a row is the full Turkish name. */
+/** Folded spellings, one row per month, with the full Turkish name first. OCR reads "I" as "l": "KASlM". */
 const MONTH_SPELLINGS = [
   ['ocak', 'oca', 'ock', 'january', 'jan'],
   ['subat', 'sub', 'sbt', 'february', 'feb'],
   ['mart', 'mrt', 'march', 'mar'],
   ['nisan', 'nis', 'nsn', 'april', 'apr'],
-  ['mayis', 'mys', 'may'],
+  ['mayis', 'mayls', 'mys', 'may'],
   ['haziran', 'haz', 'hzr', 'june', 'jun'],
   ['temmuz', 'tem', 'tmz', 'july', 'jul'],
   ['agustos', 'agust', 'agus', 'agu', 'ags', 'august', 'aug'],
   ['eylul', 'eyl', 'september', 'sept', 'sep'],
   ['ekim', 'eki', 'ekm', 'october', 'oct'],
-  ['kasim', 'kas', 'ksm', 'november', 'nov'],
-  ['aralik', 'ara', 'arl', 'december', 'dec'],
+  ['kasim', 'kaslm', 'kas', 'ksm', 'november', 'nov'],
+  ['aralik', 'arallk', 'ara', 'arl', 'december', 'dec'],
 ] as const;
 
 const WEEKDAY_SPELLINGS = [

@@ -22,6 +22,10 @@ describe('HTML', () => {
     expect(await extractFile(`<h2>2027 Takvimi</h2>${table}`)).toEqual([SPRING_CUP]);
   });
 
+  test('takes a missing year from the title of the page', async () => {
+    expect(await extractFile(`<title>2027 Takvimi</title>${table}`)).toEqual([SPRING_CUP]);
+  });
+
   test('takes a missing year from the file name, not from the upload directory', async () => {
     expect(await extractFile(table, '2026/12/takvim-2027')).toEqual([SPRING_CUP]);
   });

@@ -62,6 +62,12 @@ describe('dates', () => {
     ]);
   });
 
+  test('reads a table month first when its dates allow no other order', () => {
+    const lines = [HEADER, 'Bahar Kupası|4/24/2027|Sinop', 'Yaz Ligi|5/3/2027|Rize'];
+
+    expect(extractRanges(lines)).toEqual(['2027-04-24/2027-04-24', '2027-05-03/2027-05-03']);
+  });
+
   test('skips a row when nothing gives its year', () => {
     expect(extractRows(['Bahar Kupası|24 Nisan'], 'Program')).toEqual({
       events: [],
@@ -145,6 +151,12 @@ describe('layouts', () => {
     expect(events).toEqual([{ ...SPRING_CUP, name: '23 Nisan Çocuk Bayramı Kupası' }]);
   });
 
+  test.each(['Kaş', 'Niş', 'Çarşamba'])('reads %s as a town, not as part of a date', (place) => {
+    expect(extractRows([HEADER, `Bahar Kupası|24-25 Nisan|${place}`]).events).toEqual([
+      { ...SPRING_CUP, place },
+    ]);
+  });
+
   test('finds an unknown town in the column that holds provinces', () => {
     const { events } = extractRows([
       '24 Nisan|Sinop|Bahar Kupası|Türkiye',
@@ -168,8 +180,9 @@ describe('rows that are not events', () => {
     ['invalidDate', ['Faaliyet|Başlangıç|Bitiş', 'Bahar Kupası|24.04.2027|25.04.2026']],
     ['holiday', [HEADER, 'Kurban Bayramı|16-19 Mayıs|']],
     ['cancelled', [HEADER, 'Bahar Kupası (İPTAL)|24 Nisan|Sinop']],
-    ['note', ['2027 Faaliyet Programı|05.01.2027|İndir']],
-    ['note', ['Hazırlanma tarihi:|05.01.2027']],
+    ['note', ['Dosya Adı|Tarih', '2027 Faaliyet Programı|05.01.2027']],
+    ['note', [HEADER, 'Hazırlanma tarihi:|05.01.2027|']],
+    ['otherTable', ['Kurul Kararları|05.01.2027']],
   ])('counts %s for %j', (reason, lines) => {
     expect(extractRows(lines)).toEqual({ events: [], skippedRowCounts: { [reason]: 1 } });
   });

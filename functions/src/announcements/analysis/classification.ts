@@ -5,6 +5,7 @@ import type { SourceSection } from '../article';
 import { getAudience } from './audience';
 import { findCoachLevels } from './coachLevels';
 import { findRefereeTopic } from './refereeTopics';
+import { hasSubject, normalizeTitle } from './titles';
 import {
   COURSE,
   EXAM,
@@ -22,16 +23,13 @@ export type Classification = Pick<Announcement, 'category' | 'refereeTopic' | 'c
 const LEAD_SENTENCE_COUNT = 3;
 const MAX_MATCHED_LENGTH = 500;
 
-/** A title made only of these words, such as "Antrenörlerimizin Dikkatine", states no subject. */
-const FILLER_WORD =
-  /^(?:duyuru|onemli|acil|bilgilendirme|aciklama|dikkat|hakkinda|hk$|ve$|tum$|yili$|sezonu$|federasyonumuz|kamuoyu|antrenorler|hakemler|mhg?k|katilimci|kursiyer|liste|sonuc|basvuru|tarih|degisikligi)/;
-
 /** The first rule that matches gives the category. The levels then tell `course` from `level`. */
 const COACH_CATEGORY_RULES: [Category, RegExp][] = [
   ['general', /\b(?:egitim|antrenor|egitmen)\w* (?:talimat|yonetmeli|yonerge)/],
   ['level', PROMOTION],
   ['seminar', SEMINAR],
   ['seminar', RENEWAL],
+  ['seminar', /\b(?:antrenor|egitmen)\w* gelisim/],
   ['course', COURSE],
   ['course', EXAM],
   ['course', /kademe|\blevel ?\d|\b(?:antrenorluk|egitmenlik) (?:basvuru|on kayit)/],
@@ -42,10 +40,6 @@ const COURSE_NAME = /.{0,30}kademe (?:(?!belge|sahip|kademe)\S+ ){0,6}(?:kurs|uy
 
 function foldForMatching(text: string): string {
   return foldAligned(text.slice(0, MAX_MATCHED_LENGTH)).replace(/[\s_]+/g, ' ');
-}
-
-function hasSubject(title: string): boolean {
-  return (title.match(/[a-z']+/g) ?? []).some((word) => !FILLER_WORD.test(word));
 }
 
 function classifyForCoaches(subject: string, leadSentences: string[]): Classification | undefined {
@@ -70,7 +64,7 @@ export function classifyArticle(
   paragraphs: string[],
   sourceSection?: SourceSection,
 ): Classification {
-  const foldedTitle = foldForMatching(title);
+  const foldedTitle = normalizeTitle(foldForMatching(title));
   const leadSentences = paragraphs
     .slice(0, LEAD_SENTENCE_COUNT)
     .flatMap(splitSentences)

@@ -42,14 +42,17 @@ function matchLimit({ precedingText, followingText }: DateContext): DeadlineKind
   if (wording.LATE_REFUSAL.test(followingText)) return findAction(followingText);
   if (!wording.AT_THE_LATEST.test(precedingText) && !wording.UNTIL.test(followingText)) return undefined;
   if (wording.CONTINUES.test(followingText)) return findSubjectAction(precedingText);
-  return findAction(`${precedingText} ${followingText}`);
+  return wording.APPLICANTS.test(precedingText)
+    ? 'application'
+    : findAction(`${precedingText} ${followingText}`);
 }
 
 /** "Başvurular 5 Mart'ta sona erecek". */
 function matchClosingDay({ precedingText, followingText, isRange }: DateContext): DeadlineKind | undefined {
-  const isClosingDay = [wording.CLOSES, wording.MOVED, wording.EXTENDED].some((verb) =>
+  const hasClosingVerb = [wording.CLOSES, wording.MOVED, wording.EXTENDED].some((verb) =>
     verb.test(followingText),
   );
+  const isClosingDay = hasClosingVerb || wording.AFTER_OPENING.test(precedingText);
   return !isRange && isClosingDay ? findSubjectAction(precedingText) : undefined;
 }
 

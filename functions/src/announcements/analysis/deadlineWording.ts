@@ -15,7 +15,7 @@ export const SUBMISSION = joinPatterns(
 
 /** The subject or the label of a period: "başvurular", "kayıt tarihleri", but not "başvuru formu". */
 export const PERIOD_SUBJECT = joinPatterns(
-  /(?:basvuru|muracaat|kayit|tercih|vize|odeme|bildirim)(?:l[ae]r|su\b)/,
+  /(?:basvuru|muracaat|kayit|tercih|vize|odeme|bildirim|itiraz)(?:l[ae]r|su\b)/,
   /(?:basvuru|muracaat|kayit|tercih|vize|lisans|tescil|yenileme|odeme|yatirma|teslim|bildirim),? (?:tarih|sure|donem|islem|takvim|arali|baslangic|sistemi\b)/,
   /(?:basvuru|muracaat|kayit)\W*$/,
 );
@@ -45,9 +45,13 @@ const LABEL_ACTION = '(?:basvuru|muracaat|kayit|odeme|bildirim|teslim|gonderim|y
 const LABEL_END =
   '[a-z]*(?: (?:ve|/) [a-z]+)?,?(?: (?:tarih|gun|sure|saat)[a-z]*| ve| ise| olarak| olan| en gec)*\\W{0,5}$';
 
-export const LAST_DAY_LABEL = new RegExp(`(?<![a-z])son (?:[a-z]+ ){0,2}?${LABEL_ACTION}${LABEL_END}`);
+export const LAST_DAY_LABEL = new RegExp(`son (?:[a-z]+ ){0,2}?${LABEL_ACTION}${LABEL_END}`);
 export const END_LABEL = new RegExp(`\\b(?:son (?:gun|tarih)|bitis|bitim|kapanis|deadline)${LABEL_END}`);
 export const AT_THE_LATEST = /\ben (?:gec|son)\W{1,3}$/;
+
+export const AFTER_OPENING = /\b(?:baslayip|baslayacak(?: olup| ve)?|baslamis olup),? $/;
+/** It makes a time limit one for applications, even where the verb names no action. */
+export const APPLICANTS = /\b(?:katilmak|olmak|almak) isteyen/;
 
 /** The start of a period, or a standing rule that holds for every season. */
 export const NON_DEADLINE_PREFIX =
@@ -73,14 +77,14 @@ export const MOVED = /^[^;]{0,30}?\b(?:ertelen|olarak (?:guncellen|degis|revize)
 
 /** A superseded date, a period of validity, a condition, or the federation's own task. */
 export const NON_DEADLINE_SUFFIX = joinPatterns(
-  /^\S* (?:tarihi(?:nde)? )?(?:olarak (?:belirlenen|duyurulan|aciklanan|ilan edilen)|olan\b|sona er(?:en|ecek olan|mesi)|biten)/,
+  /^\S* (?:tarihi(?:nde)? )?(?:olarak (?:belirlenen|duyurulan|aciklanan|ilan edilen)|sona er(?:en|ecek olan|mesi)|biten)/,
   /^[^,;]{0,30}?\b(?:gecerli(?:dir| ol)|dogan\b|dogumlu|dogmus|durdurul|kapali\b)/,
   /^[^,;]{0,30}?\b(?:aciklanacak|ilan edilecek|yayi[mn]lanacak|iade edil|sonuclandiril|incelenecek)/,
-  /^[^,;]{0,50}?m[iu]s olan/,
+  /^[^,;]{0,60}?(?:m[iu]s olan|\bhazir (?:bulun|olma))/,
 );
 
 /** A range that is an event's own date, or a period that is over. */
 export const NON_PERIOD_SUFFIX = joinPatterns(
-  /^[^,;]{0,70}?(?:\bduzenlen|\boynan|\bil(?:cesi|i|leri)nde\b|(?<!devlet|sistemi)'n?[dt][ae] (?:yapil|gercekles|acil))/,
+  /^(?:(?! olup)[^,;]){0,70}?(?:\bduzenlen|\boynan|\bil(?:cesi|i|leri)nde\b|(?<!devlet|sistemi)'n?[dt][ae] (?:yapil|gercekles|acil))/,
   /^[^,;]{0,25}?\b(?:yapil|gerceklestiril|alin)(?:[ae]n\b|di\b|mistir|m[ae]si planlanan|[ae]c[ae]k (?!olup|ve\b)[a-z\d])/,
 );

@@ -8,7 +8,8 @@ export const REFEREE = joinPatterns(
   /\b(?:gozlemci|gozetmen|juri|komiser|degerlendirici|kontrolor|istatistikci)/,
   /\b(?:mhk|mhgk|ihk|bhk)\b/,
   /\b(?:musabaka|mac|yaris|yarisma|masa|saha|teknik|istatistik) gorevli|\bgorevli (?:talep|liste|atama|basvuru)/,
-  /\b(?:fifa kokart|duduk cal|(?:yaris|protesto) (?:kurulu|komitesi) (?:semine|kurs|egitim|atama))/,
+  /\b(?:(?:yaris|protesto|temsilciler) (?:kurulu|komitesi|yonetimi?)|var) (?:seminer|kurs|egitim|atama)/,
+  /\b(?:fifa kokart|duduk cal|(?:derbi|final|mac|musabaka)\w* (?:\S+ ){1,3}yonetecek)/,
   /\b(?:teknik delege|(?:musabaka|turnuva|yaris) direktor|(?:musabaka|mac) temsilci)/,
   /\b(?:referee|umpire|judge|arbiter|steward|technical official)/,
 );
@@ -24,7 +25,7 @@ export const COACH = joinPatterns(
 /** People and certificates that have courses, exams and renewals of their own. */
 export const OTHER_AUDIENCE = joinPatterns(
   /\b(?:(?<!ozel )sporcu|kulup|kulub|veli(?:ler|\b)|ogrenci|yonetici|personel|il temsilci|gonullu|medya|basin\b)/,
-  /\b(?:pilot|dalici|brove|izci|lider|rehberli|cankurtaran|masor|ilk ?yardim|doping)/,
+  /\b(?:pilot|dalici|brove|izci|lider|rehber(?:li|ler|i (?:vize|kurs))|cankurtaran|masor|ilk ?yardim|doping)/,
   /(?<!')\b(?:dan|dang|duan|khan|kyu|gup|pum|poom)\b|\bkusak|\bkemer sinav/,
   /\b(?:milli takim|kafile|pasaport|schengen|konsolosl)/,
 );
@@ -41,10 +42,10 @@ export const COURSE = joinPatterns(
 );
 
 /** "İlk sınavında" is sports news. */
-export const EXAM = /(?<!ilk |zorlu )\b(?:sinav(?!inda)|butunleme)/;
+export const EXAM = /(?<!ilk |zorlu |zor |bir |kritik )\b(?:sinav(?!inda)|butunleme)/;
 
 export const SEMINAR = joinPatterns(
-  /semi?ner|\bseminar|\bsemin?\.\.\./,
+  /semi?ner|\bseminar/,
   /\b(?:calistay|webinar|klini[kg]|clinic|panel|konferans|sempozyum|forum|atolye|workshop)/,
   /\b(?:gelisim|uyum|guncelleme|yenileme|tazeleme|hizmet ?ici) (?:egitim|kurs|program|gun)/,
 );
@@ -66,7 +67,7 @@ export const RULES_OF_PLAY = joinPatterns(
   /\bkural(?:lar)? (?:kita[bp]|degisik|guncelle|yorum|ozet|aciklama|yenilik)/,
   /\bkurallar\w* (?:\S+ ){0,3}(?:degis|guncel|yenilen|yayi[mn]lan|yururlu|turkce|revize|duzenleme)/,
   /\b(?:yeni|guncel|guncellenen|degisen|uluslararasi|20\d\d) (?:\S+ ){0,2}kural(?!ar)/,
-  /\b(?:resmi yorum|rule ?book|code of points)/,
+  /\bkurallari \(?20\d\d|\b(?:resmi yorum|rule ?book|code of points)/,
   /\b(?:musabaka|yarisma) talimati\w* (?:degis|guncel|yenilen|yururlu)/,
 );
 

@@ -9,6 +9,7 @@ import { foldAligned } from '../../text/alignedFolding';
 import { findDates } from '../../text/turkishDates';
 import { EVENT_WORD } from '../events/vocabulary';
 import { findLinkPeriod, getFileName } from '../extractCalendar';
+import type { CalendarState } from './calendarState';
 
 export interface ProgrammeLink {
   url: string;

@@ -8,6 +8,8 @@ const MAX_DATE_PART_LENGTH = 40;
 const YEARS = '20\\d\\d(?: ?[-/] ?20\\d\\d)?';
 
 const CELL_RULES = [
+  // Alone, an abbreviated month can be a town: Kaş, Niş.
+  ['other', /^(?:kas|nis)$/],
   ['days', /^\d\d?(?: ?(?:[-/,]|ve) ?\d\d?){0,9}$/],
   ['year', new RegExp(`^${YEARS}$`)],
   [
@@ -21,7 +23,7 @@ const CELL_RULES = [
   ],
 ] as const;
 
-export type CellKind = (typeof CELL_RULES)[number][0] | 'other';
+export type CellKind = (typeof CELL_RULES)[number][0];
 
 /** Tells the cells that hold one part of a date from all others. */
 export function getCellKind(text: string): CellKind {

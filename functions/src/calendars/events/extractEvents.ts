@@ -1,26 +1,42 @@
 import { foldAligned } from '../../text/alignedFolding';
 import { redactPersonalData } from '../../text/redaction';
 import type { Table } from '../tables/table';
+import { normalizeDateOrder } from './dateOrder';
+import type { Column } from './header';
 import { removeDuplicateEvents, type ListedEvent } from './listedEvent';
 import { getYearInPeriod, type Period } from './period';
 import { parseRow, type ParsedRow } from './rowCells';
 import { getEventRanges } from './rowDates';
 import { splitSections } from './sections';
 import { joinSplitDates } from './splitDates';
-import { addNamesAndPlaces } from './textColumns';
+import { addNamesAndPlaces, type NamedRow } from './textColumns';
 import { CANCELLATION, EVENT_WORD, HOLIDAY, PROGRAMME_NOTE } from './vocabulary';
 
-type SkipReason = 'noDefiniteDays' | 'noYear' | 'invalidDate' | 'noName' | 'holiday' | 'cancelled' | 'note';
+type SkipReason =
+  'noDefiniteDays' | 'noYear' | 'invalidDate' | 'noName' | 'holiday' | 'cancelled' | 'note' | 'otherTable';
 
 export interface EventExtraction {
   events: ListedEvent[];
   skippedRowCounts: Partial<Record<SkipReason, number>>;
 }
 
+const MAX_NAME_LENGTH = 400;
+const MIN_EVENT_ROW_RATIO = 1 / 3;
+
+/** News lists and amendment histories also have rows with a date and a text. */
+function isProgramme(rows: NamedRow[], columns: Column[]): boolean {
+  if (columns.some(({ role }) => role === 'name' || role === 'place')) return true;
+  const eventRows = rows.filter(
+    ({ name = '', place, dates }) =>
+      place !== undefined || dates.some(({ end }) => end) || EVENT_WORD.test(foldAligned(name)),
+  );
+  return eventRows.length >= rows.length * MIN_EVENT_ROW_RATIO;
+}
+
 function findExclusion(name: string, cells: string[]): SkipReason | undefined {
   const foldedName = foldAligned(name);
   if (!name) return 'noName';
-  if (PROGRAMME_NOTE.test(foldedName)) return 'note';
+  if (name.length > MAX_NAME_LENGTH || PROGRAMME_NOTE.test(foldedName)) return 'note';
   if (HOLIDAY.test(foldedName) && !EVENT_WORD.test(foldedName)) return 'holiday';
   return cells.some((cell) => CANCELLATION.test(foldAligned(cell))) ? 'cancelled' : undefined;
 }
@@ -45,25 +61,26 @@ export function extractEvents(tables: Table[], defaultPeriod?: Period): EventExt
     if (rowCount > 0) skippedRowCounts[reason] = (skippedRowCounts[reason] ?? 0) + rowCount;
   }
 
-  for (const section of splitSections(tables)) {
+  for (const section of splitSections(tables.map(normalizeDateOrder))) {
     const { columns } = section;
-    const datedRows = joinSplitDates(section)
-      .map((row) => parseRow(row, columns))
-      .filter(({ dates }) => dates.length > 0);
-    countSkippedRows('noDefiniteDays', section.rows.length - datedRows.length);
-    const fallbackPeriod = defaultPeriod ?? inferPeriod(datedRows);
+    const parsedRows = joinSplitDates(section).map((row) => parseRow(row, columns));
+    const datedRows = parsedRows.filter(({ dates }) => dates.length > 0);
+    const rows = addNamesAndPlaces(datedRows, columns);
+    countSkippedRows('noDefiniteDays', parsedRows.length - rows.length);
+    if (!isProgramme(rows, columns)) {
+      countSkippedRows('otherTable', rows.length);
+      continue;
+    }
 
-    for (const { name = '', place, cells, dates, period = fallbackPeriod } of addNamesAndPlaces(
-      datedRows,
-      columns,
-    )) {
+    const fallbackPeriod = defaultPeriod ?? inferPeriod(rows);
+    for (const { name = '', place, cells, dates, period = fallbackPeriod } of rows) {
       const exclusion = findExclusion(name, cells);
       const getYear = (month: number) => period && getYearInPeriod(month, period, events.at(-1)?.startDate);
       const ranges = exclusion ? [] : getEventRanges(dates, columns, getYear);
       const hasYear = period !== undefined || dates.some(({ start, end }) => start.year ?? end?.year);
       if (ranges.length === 0) countSkippedRows(exclusion ?? (hasYear ? 'invalidDate' : 'noYear'));
-      for (const range of ranges)
-        events.push({ name: redactPersonalData(name), ...range, place: place && redactPersonalData(place) });
+      const texts = { name: redactPersonalData(name), place: place && redactPersonalData(place) };
+      events.push(...ranges.map((range) => ({ ...texts, ...range })));
     }
   }
   return { events: removeDuplicateEvents(events), skippedRowCounts };

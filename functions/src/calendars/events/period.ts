@@ -1,5 +1,5 @@
 import type { IsoDate } from '../../../../domain/primitives';
-import { findDateMentions } from '../../text/dateMentions';
+import { findDateMentions, maskDateMentions } from '../../text/dateMentions';
 import { getIsoYear } from '../../text/isoDates';
 
 /** The year of a programme, or the two years of its season. */
@@ -14,10 +14,7 @@ const MAX_MONTH_GAP = 2;
 
 /** Finds "2027", "2026-2027" or "2026/27". The year of a full date, such as that of a revision, does not count. */
 export function findPeriod(text: string): Period | undefined {
-  const undatedText = findDateMentions(text).reduceRight(
-    (remainder, { startIndex, endIndex }) => `${remainder.slice(0, startIndex)};${remainder.slice(endIndex)}`,
-    text,
-  );
+  const undatedText = maskDateMentions(text, findDateMentions(text));
   const groups = YEAR_OR_SEASON.exec(undatedText)?.groups;
   if (!groups) return undefined;
   const firstYear = Number(groups.firstYear);

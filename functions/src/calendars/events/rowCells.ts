@@ -1,5 +1,5 @@
 import { foldAligned } from '../../text/alignedFolding';
-import { findDateMentions, type DateMention } from '../../text/dateMentions';
+import { findDateMentions, maskDateMentions, type DateMention } from '../../text/dateMentions';
 import { getMonthName, WEEKDAY_SOURCE } from '../../text/dateVocabulary';
 import { getCellKind } from './cellKinds';
 import { isEventDateRole, type Column } from './header';
@@ -17,7 +17,7 @@ export interface ParsedRow extends DataRow {
 }
 
 const DATE_CELL_FILLER = new RegExp(
-  `\\([^()]*\\)|\\b(?:${WEEKDAY_SOURCE}|(?:tarih|arasi|gun|saat)[a-z]*|ve|ile)\\b`,
+  `\\([^()#]*\\)|\\b(?:${WEEKDAY_SOURCE}|(?:tarih|arasi|gun|saat|basla|bitis)[a-z]*|ve|ile)\\b`,
   'g',
 );
 const APPLICATION_NOTE = /(?:\b(?:son|on) )?\b(?:basvuru|kayit).*/;
@@ -44,10 +44,7 @@ function readDateCell(cell: string, isDateColumn: boolean): DateMention[] {
   const foldedCell = foldAligned(cell);
   const text = (isDateColumn ? expandShortDate(foldedCell) : foldedCell).replace(APPLICATION_NOTE, '');
   const mentions = findDateMentions(text);
-  const remainder = mentions.reduceRight(
-    (rest, { startIndex, endIndex }) => `${rest.slice(0, startIndex)}#${rest.slice(endIndex)}`,
-    text,
-  );
+  const remainder = maskDateMentions(text, mentions);
   // One end of a range is unreadable, and the other end alone would be a wrong date.
   if (/^[\d./]+ ?- ?#|# ?- ?\d\d?(?![\d:]|\.[0-5][05]$)/.test(remainder)) return [];
   return isDateColumn || !/[a-z]/.test(remainder.replace(DATE_CELL_FILLER, '')) ? mentions : [];
@@ -75,6 +72,8 @@ export function parseRow(row: DataRow, columns: Column[]): ParsedRow {
     const { role, label } = columns[columnIndex] ?? {};
     const isMergedCopy = cell === row.cells[columnIndex - 1] && role === columns[columnIndex - 1]?.role;
     if (isMergedCopy || role === 'otherDate') return '';
+    // Pazar and Çarşamba are towns as well as weekdays.
+    if (role === 'place') return /\p{L}/u.test(cell) ? cell : '';
     const mentions = isEventDateRole(role) || !label ? readDateCell(cell, isEventDateRole(role)) : [];
     dates.push(...mentions.map(({ start, end }) => ({ start, end, columnIndex })));
     return mentions.length === 0 && !isEventDateRole(role) && isText(cell) ? cell : '';

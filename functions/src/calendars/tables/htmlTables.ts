@@ -55,7 +55,8 @@ export function readHtmlTables($: CheerioAPI): Table[] {
   const tables: Table[] = [];
   let titleLines: string[] = [];
   for (const element of listElements($.root().toArray())) {
-    if (isTitleElement(element) && !isInsideBoilerplate(element)) titleLines.push(getInlineText(element));
+    if (isTitleElement(element) && !isInsideBoilerplate(element))
+      titleLines.push(getInlineText(element.children));
     if (!isTable(element) || isInsideBoilerplate(element)) continue;
     const lines = [...titleLines, getInlineText($(element).children('caption').toArray())];
     tables.push({

@@ -51,14 +51,17 @@ function getSameLineSeparator(line: PdfCell, next: PdfCell): string | undefined 
   return gap > MIN_WORD_GAP ? ' ' : '';
 }
 
+/** A month on a line of its own is a heading, unless the other line holds the rest of its date. */
+function hasMonthHeading(upperText: string, lowerText: string): boolean {
+  if (getCellKind(upperText) === 'month') return getCellKind(`${upperText} ${lowerText}`) !== 'month';
+  return getCellKind(lowerText) === 'month' && /\p{L}$/u.test(upperText);
+}
+
 function getWrappedLineSeparator(cell: PdfCell, next: PdfCell): string | undefined {
   const gap = (next.vertical.start - cell.vertical.end) / cell.fontSize;
   const isBelow =
     gap > -MAX_BASELINE_SHIFT && gap <= MAX_LINE_GAP && getOverlap(cell.horizontal, next.horizontal) > 0;
-  if (!isBelow) return undefined;
-  const isMonthHeading =
-    getCellKind(cell.text) === 'month' && getCellKind(`${cell.text} ${next.text}`) !== 'month';
-  return isMonthHeading ? undefined : ' ';
+  return isBelow && !hasMonthHeading(cell.text, next.text) ? ' ' : undefined;
 }
 
 function mergeNeighbours(

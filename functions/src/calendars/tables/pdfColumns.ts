@@ -1,7 +1,11 @@
 import { normalizeWhitespace } from '../../html/text';
+import { parseHeader } from '../events/header';
 import { findMaximum } from '../findMaximum';
 import { getLength, getOverlap, joinIntervals, type Interval, type PdfCell } from './pdfCells';
 import type { PdfRow } from './pdfRows';
+
+/** A page header or footer has up to two parts. */
+const MIN_TRUSTED_CELL_COUNT = 3;
 
 function sortCells({ cells }: PdfRow): PdfCell[] {
   return cells.toSorted((left, right) => left.horizontal.start - right.horizontal.start);
@@ -11,9 +15,17 @@ function findColumnIndex(horizontal: Interval, columns: Interval[]): number {
   return findMaximum(columns.entries(), ([, column]) => getOverlap(column, horizontal))?.[0] ?? 0;
 }
 
+/** One row with an extra cell is a stray piece of text, unless that row is the header. */
+function countColumns(rows: PdfRow[]): number {
+  const [longestRow, secondRow] = rows.toSorted((left, right) => right.cells.length - left.cells.length);
+  const texts = longestRow?.cells.map(({ text }) => text) ?? [];
+  const secondCount = secondRow?.cells.length ?? 0;
+  return secondCount < MIN_TRUSTED_CELL_COUNT || parseHeader(texts) ? texts.length : secondCount;
+}
+
 /** Measures the columns on the rows that have the most cells. A page with an empty column keeps `previousColumns`. */
 export function findColumns(rows: PdfRow[], previousColumns: Interval[]): Interval[] {
-  const columnCount = Math.max(0, ...rows.map(({ cells }) => cells.length));
+  const columnCount = countColumns(rows);
   const columns: Interval[] = [];
   for (const row of rows.filter(({ cells }) => cells.length === columnCount)) {
     sortCells(row).forEach(({ horizontal }, index) => {

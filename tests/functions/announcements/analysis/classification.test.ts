@@ -15,6 +15,7 @@ describe('coach announcements', () => {
     ['Pilates Eğitmenlik Kursu Ertelendi', 'course', []],
     ['Temel Eğitim Sınavı Giriş Belgeleri', 'course', []],
     ['Kürek Yardımcı Antenör Kursu', 'course', [1]],
+    ['SİNOP Antrenör Kur...', 'course', []],
     ['Uygulama Eğitimi Takvimi', 'course', []],
     ['II. ve III. Kademe Antrenör Kursları', 'level', [2, 3]],
     ['Dördüncü Kademe Kursu Ders Programı', 'level', [4]],
@@ -25,6 +26,7 @@ describe('coach announcements', () => {
     ['Yurt Dışı Belgeleri İçin Denklik İşlemleri', 'level', []],
     ['2027 Antrenör Vize İşlemleri', 'seminar', []],
     ['3. Kademe Antrenörler İçin Uyum Eğitimi', 'seminar', [3]],
+    ['Vize Semineri - Türkiye İzcilik Federasyonu', 'seminar', []],
     ['Bahar Dönemi Gelişim Semineri', 'seminar', []],
     ['Geli\u0307şi\u0307m Semi\u0307neri\u0307', 'seminar', []],
   ])('%s is %s for levels %j', (title, category, coachLevels) => {
@@ -46,8 +48,10 @@ describe('referee announcements', () => {
     ['Bahar Kupası Jüri Atamaları', 'assignment'],
     ['12. Haftanın Hakemleri', 'assignment'],
     ['Nisan Ayı Hakem Müsaitlik Formu', 'assignment'],
+    ['Finali Ece Kaya Yönetecek', 'assignment'],
     ['Oyun Kurallarında Değişiklik', 'rules'],
     ['Hakem Talimatı Yenilendi', 'rules'],
+    ['Merkez Hakem Kurulu Atandı', 'other'],
     ['MHK Sinop’ta Toplandı', 'other'],
   ])('%s has the topic %s', (title, refereeTopic) => {
     expect(analyzeTitle(title)).toMatchObject({ category: 'referee', refereeTopic, coachLevels: [] });

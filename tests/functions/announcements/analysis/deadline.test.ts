@@ -11,6 +11,9 @@ function getDeadline(
 test.each([
   'Kurs 20-25 Mart 2027 tarihlerinde yapılacaktır. Son başvuru tarihi: 12.03.2027',
   'SON KAYIT TARİHİ VE SAATİ : 12 MART 2027 17:00',
+  'Başvurular 2-12 Mart tarihleri arasında alınacak olup kurs Van’da düzenlenecektir.',
+  'Son başvuru tarihi 12 Mart 2027 olan kurs Van’da yapılacaktır.',
+  'Katılmak isteyenlerin 12 Mart’a kadar il temsilcisini aramaları gerekir.',
   'Başvurular için son gün 12 Mart.',
   '12 Mart 2027 son başvuru tarihidir.',
   'Başvurular 2-12 Mart 2027 tarihleri arasında e-Devlet üzerinden alınacaktır.',
@@ -38,6 +41,7 @@ test.each([
   'Başvurular 12 Mart 2027 tarihinde başlayacaktır.',
   'Başvuru başlangıç tarihi 12 Mart olarak güncellenmiştir.',
   'Başvurular incelenerek 12 Mart’a kadar ilan edilecektir.',
+  'Adaylar evraklarıyla en geç 20 Mart saat 09.00’da salonda hazır bulunmalıdır.',
   'Vizeler 31 Aralık 2027 tarihine kadar geçerlidir.',
   '31 Ocak 2027 tarihine kadar lisans almış olanlar başvurabilir.',
   'Kamp 12 Mart’a kadar sürecek, ücretler federasyonca ödenecektir.',
