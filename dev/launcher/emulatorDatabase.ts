@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getDoc, getFirestore, updateDoc } from 'firebase/firestore/lite';
 import { sourceStatusesSchema, type SourceStatuses } from '../../domain/sourceStatus';
-import { getCrawlStatePath, type CrawlState } from '../../functions/src/announcements/crawl/crawlState';
+import { getCrawlStatePath, type CrawlState } from '../../functions/src/announcements/crawl/state/crawlState';
 import { PROJECT_ID, type EmulatorAddress } from '../emulators/settings';
 
 /** The emulator's documented token for administrative access, which the Admin SDK sends too. */

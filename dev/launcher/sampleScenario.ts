@@ -35,6 +35,7 @@ export function applySampleRevisions({ getSite }: SiteSimulator, now: Date): Job
   site.reviseItem(getCyclicElement(seminars, 0).id);
   const upcomingEvents = site.listEvents().filter(({ startDate }) => startDate > getLocalDate(now));
   site.moveEvent(getCyclicElement(upcomingEvents, 0).id, EVENT_POSTPONEMENT_DAYS);
+  site.cancelEvent(getCyclicElement(upcomingEvents, 2).id);
 
   const jobRequests: JobRequest[] = [
     { job: 'announcements', federationId: site.federationId },
