@@ -3,9 +3,14 @@ import type { FederationJob, JobContext, JobResult } from '../jobs/FederationJob
 import { getFailureState } from '../sources/failureState';
 import type { RegistryEntry } from '../sources/registry';
 import { getSourceUrls } from '../sources/sourceUrls';
-import { calendarStateSchema, getCalendarStatePath } from './crawl/calendarState';
-import { readProgrammes } from './crawl/readProgrammes';
+import { calendarStateSchema, getCalendarStatePath, type CalendarState } from './crawl/calendarState';
+import { readProgrammes, type ReadFailure } from './crawl/readProgrammes';
 import { storeProgrammes } from './crawl/storeProgrammes';
+
+/** Source URLs are candidates, so a failure counts only for the newest file and for a programme that is in use. */
+function isRequired({ url, isNewestFile }: ReadFailure, state: CalendarState): boolean {
+  return isNewestFile || state.programmes.some((programme) => programme.url === url);
+}
 
 async function processFederation(entry: RegistryEntry, context: JobContext): Promise<JobResult> {
   const federationId = entry.federation.id;
@@ -21,10 +26,10 @@ async function processFederation(entry: RegistryEntry, context: JobContext): Pro
   for (const { url, error } of failures)
     logger.warn('Calendar could not be read', { federationId, url, error: String(error) });
 
-  const newestFileFailure = failures.find(({ isNewestFile }) => isNewestFile);
+  const requiredFailure = failures.find((failure) => isRequired(failure, state));
   const [newestProgramme] = programmes;
   if (!newestProgramme) {
-    const failure = newestFileFailure ?? failures.find(({ error }) => !isNotFoundError(error));
+    const failure = requiredFailure ?? failures.find(({ error }) => !isNotFoundError(error));
     return { state: getFailureState(failures.map(({ error }) => error)), originalUrl: failure?.url };
   }
 
@@ -38,8 +43,8 @@ async function processFederation(entry: RegistryEntry, context: JobContext): Pro
     });
     return { state: 'failing', originalUrl: url };
   }
-  if (newestFileFailure)
-    return { state: getFailureState([newestFileFailure.error]), originalUrl: newestFileFailure.url };
+  if (requiredFailure)
+    return { state: getFailureState([requiredFailure.error]), originalUrl: requiredFailure.url };
   return { state: 'ok', originalUrl: newestProgramme.url };
 }
 

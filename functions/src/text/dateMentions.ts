@@ -45,7 +45,7 @@ const DATE_FORMATS = [
   `${LEADING_DAYS}(?<day>${DAY})[./](?<month>${MONTH_NUMBER})[./](?<year>${YEAR})`,
   // 24.04.27
   `(?<!saat:? )(?<day>[0-3]\\d)(?<separator>[./])(?<month>0[1-9]|1[0-2])\\k<separator>(?<year>[1-3]\\d)(?![./]?\\d)`,
-  // 30 - 03 Eylül / Ekim 2026, 28 - 03 Aralık / Ocak 2026 / 2027
+  // 29 - 02 Nisan / Mayıs 2027, 28 - 03 Aralık / Ocak 2026 / 2027
   `${LEADING_DAYS}(?<day>${DAY}) (?<firstMonth>${MONTH_SOURCE}) ?[-/ ] ?(?<month>${MONTH_SOURCE})\\b(?: (?:(?<firstYear>${YEAR}) ?[-/] ?)?(?<year>${YEAR}))?`,
   // 24 Nisan 2027, 24-25 Nisan 2027, 24.Nis.2027
   `(?:${LEADING_DAYS})?(?<day>${DAY})[-./ ]{0,3}(?<month>${MONTH_SOURCE})[-.,/ ]{0,3}(?<year>${YEAR})`,

@@ -86,6 +86,16 @@ test('keeps the events of one branch when only its file fails', async () => {
   expect(await crawlStartDates(site)).toEqual(['2027-05-08', '2027-06-05', '2027-07-03']);
 });
 
+test('reports a failure of any file that is in use', async () => {
+  const site = createCalendarSite(['/deniz.xlsx', '/salon.xlsx']);
+  site.setFile('/deniz.xlsx', NEW_ROWS);
+  site.setFile('/salon.xlsx', ['Salon Kupası|5 Haziran 2027|Van']);
+  await site.runJob();
+  site.setFile('/salon.xlsx', []);
+
+  expect(await site.runJob()).toEqual({ state: 'failing', originalUrl: `${ORIGIN}/salon.xlsx` });
+});
+
 test('offers this year’s unreadable file although last year’s can be read', async () => {
   const site = createCalendarSite();
   site.setFile('/a.xlsx', ['Bahar Kupası|25 Nisan 2026|Sinop']);

@@ -25,6 +25,8 @@ export interface ReadFailure {
 /** From a list of posts to a post, and from there to its file. */
 const MAX_LINK_DEPTH = 2;
 const MAX_REQUEST_COUNT = 30;
+/** No request starts after this time, so that a slow site cannot reach the task's timeout. */
+const MAX_DURATION_MS = 5 * 60_000;
 
 /** Reads `sourceUrls` and the programmes that they link to. A programme comes before the ones that it can supersede. */
 export async function readProgrammes(
@@ -35,10 +37,16 @@ export async function readProgrammes(
   const programmes: Programme[] = [];
   const failures: ReadFailure[] = [];
   const requestedUrls = new Set<string>();
-  const currentYear = getIsoYear(getIstanbulDate(getCurrentTime()));
+  const startTime = getCurrentTime();
+  const currentYear = getIsoYear(getIstanbulDate(startTime));
+
+  function hasReachedLimit(): boolean {
+    const durationMs = getCurrentTime().getTime() - startTime.getTime();
+    return requestedUrls.size >= MAX_REQUEST_COUNT || durationMs > MAX_DURATION_MS;
+  }
 
   async function fetchResource(url: string) {
-    const resource = await httpClient.fetchResource(url, 'document');
+    const resource = await httpClient.fetchResource(url, isFileUrl(url) ? 'document' : 'page');
     assertNotRedirectedHome(url, resource);
     return resource;
   }
@@ -46,7 +54,7 @@ export async function readProgrammes(
   async function readLink({ url, title }: ProgrammeLink, depth: number, isNewest: boolean): Promise<void> {
     const isNewestFile = isNewest && depth > 0 && isFileUrl(url);
     if (state.supersededUrls.includes(url) && !isNewestFile) return;
-    if (requestedUrls.has(canonicalizeUrl(url)) || requestedUrls.size >= MAX_REQUEST_COUNT) return;
+    if (requestedUrls.has(canonicalizeUrl(url)) || hasReachedLimit()) return;
     requestedUrls.add(canonicalizeUrl(url));
 
     const resource = await captureError(fetchResource(url));
