@@ -1,6 +1,6 @@
 import type { CheerioAPI } from 'cheerio';
-import { foldText } from '../../../domain/turkishText';
 import type { SourceSection } from '../announcements/article';
+import { getTextKey, getUrlStem } from '../announcements/extraction/titleText';
 import { extractLinks, type Link } from '../html/links';
 import { getInlineText } from '../html/text';
 import { canonicalizeUrl } from './canonicalUrl';
@@ -39,22 +39,10 @@ const SECTION_RULES: [SourceSection, RegExp][] = [
   ['education', /\b(egitim|kurs|seminer)/],
 ];
 
-function normalizeLabel(text: string): string {
-  return foldText(text)
-    .replace(/[^a-z0-9]+/g, ' ')
-    .trim();
-}
-
 function classifyLabel(text: string): MenuLinkKind | undefined {
-  const label = normalizeLabel(text);
+  const label = getTextKey(text);
   if (label.split(' ').length > MAX_LABEL_WORD_COUNT) return undefined;
   return LABEL_RULES.find(([, pattern]) => pattern.test(label))?.[0];
-}
-
-/** The last path segment labels a link whose text is an icon or "Tümünü gör". */
-function getSlug(url: string): string {
-  const lastSegment = new URL(url).pathname.split('/').findLast(Boolean) ?? '';
-  return lastSegment.replace(/\.\w+$/, '');
 }
 
 function getParentMenuLabel($: CheerioAPI, { element }: Link): string {
@@ -69,7 +57,7 @@ export function isSameSite(url: string, pageUrl: string): boolean {
 
 /** Returns the section that a listing's URL or menu label names. */
 export function getSourceSection(url: string, label = ''): SourceSection {
-  const text = normalizeLabel(`${label} ${url}`);
+  const text = getTextKey(`${label} ${url}`);
   return SECTION_RULES.find(([, pattern]) => pattern.test(text))?.[0] ?? 'news';
 }
 
@@ -78,7 +66,8 @@ export function findMenuLinks($: CheerioAPI, pageUrl: string): MenuLink[] {
   const linksByUrl = new Map<string, MenuLink>();
   for (const link of extractLinks($, pageUrl)) {
     const { url, text } = link;
-    const kind = classifyLabel(text) ?? classifyLabel(getSlug(url));
+    // The last path segment labels a link whose text is an icon or "Tümünü gör".
+    const kind = classifyLabel(text) ?? classifyLabel(getUrlStem(url));
     if (!kind || !isSameSite(url, pageUrl) || linksByUrl.has(canonicalizeUrl(url))) continue;
     const section = getSourceSection(url, `${getParentMenuLabel($, link)} ${text}`);
     linksByUrl.set(canonicalizeUrl(url), { url, kind, section });

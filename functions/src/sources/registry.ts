@@ -29,6 +29,10 @@ export interface RegistryEntry extends z.infer<typeof federationSourcesSchema> {
   federation: Federation;
 }
 
+export function hasRenderedSource({ announcementSources }: RegistryEntry): boolean {
+  return announcementSources.some(({ format }) => format === 'rendered');
+}
+
 /** Returns the real federations with their known source URLs. */
 export function loadRegistry(): RegistryEntry[] {
   const sourcesByFederationId: Record<string, unknown> = registryJson;

@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
+import { removeDuplicates } from '../announcements/extraction/collections';
 import { loadHtml } from '../html/loadHtml';
 import type { JobContext } from '../jobs/FederationJob';
 import { getIsoYear, getIstanbulDate } from '../text/isoDates';
@@ -19,8 +20,7 @@ const ROLLOVER_LEAD_MONTHS = 6;
 const discoveredUrlsSchema = z.object({ urls: z.array(z.string()) }).catch({ urls: [] });
 
 function removeDuplicateUrls(urls: string[]): string[] {
-  const canonicalUrls = urls.map(canonicalizeUrl);
-  return urls.filter((url, index) => canonicalUrls.indexOf(canonicalizeUrl(url)) === index);
+  return removeDuplicates(urls, canonicalizeUrl);
 }
 
 async function readMenuUrls(homeUrl: string, kind: UrlKind, context: JobContext): Promise<string[]> {

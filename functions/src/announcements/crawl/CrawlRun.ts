@@ -1,7 +1,7 @@
 import type { JobContext } from '../../jobs/FederationJob';
 import type { RegistryEntry } from '../../sources/registry';
-import type { CrawlState } from './crawlState';
-import type { ItemRepository } from './itemRepository';
+import type { CrawlState } from './state/crawlState';
+import type { ItemRepository } from './state/itemRepository';
 
 /** What the stages of one run for one federation share. */
 export interface CrawlRun extends JobContext {

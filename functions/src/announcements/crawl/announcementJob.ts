@@ -3,13 +3,13 @@ import type { FederationJob, JobContext, JobResult } from '../../jobs/Federation
 import { getFailureState } from '../../sources/failureState';
 import type { RegistryEntry } from '../../sources/registry';
 import { ANALYSIS_VERSION } from '../analysis/analyzeArticle';
-import { commitItems } from './commitItems';
 import { crawlFederation, type CrawlResult } from './crawlFederation';
 import type { CrawlRun } from './CrawlRun';
-import { getCrawlStatePath, readCrawlState } from './crawlState';
-import { createItemRepository, type ItemChange } from './itemRepository';
+import { reclassifyItems } from './items/reclassifyItems';
 import { planPushes } from './planPushes';
-import { reclassifyItems } from './reclassifyItems';
+import { commitItems } from './state/commitItems';
+import { getCrawlStatePath, readCrawlState } from './state/crawlState';
+import { createItemRepository, type ItemChange } from './state/itemRepository';
 
 /** Leaves time for one slow file and the commit within the task's timeout of 9 minutes. */
 const TIME_BUDGET_MINUTES = 5;

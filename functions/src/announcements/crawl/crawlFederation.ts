@@ -1,14 +1,14 @@
 import { ANALYSIS_VERSION } from '../analysis/analyzeArticle';
 import { EXTRACTOR_VERSION } from '../extraction/contentHash';
-import { analyzeChangedItems } from './analyzeItems';
 import type { CrawlRun } from './CrawlRun';
-import type { CrawlState } from './crawlState';
-import { ingestListing, type IngestedRead } from './ingestListing';
-import { getListedEntries, getListedKeys } from './readSource';
-import { readSources } from './readSources';
-import { recheckItems, type RecheckContext } from './recheckItems';
-import { updateSchedule } from './recheckSchedule';
-import { assessSources } from './sourceHealth';
+import { analyzeChangedItems } from './items/analyzeItems';
+import { ingestListing, type IngestedRead } from './items/ingestListing';
+import { getListedEntries, getListedKeys } from './listings/readSource';
+import { readSources } from './listings/readSources';
+import { assessSources } from './listings/sourceHealth';
+import { recheckItems, type RecheckContext } from './rechecks/recheckItems';
+import { updateSchedule } from './rechecks/recheckSchedule';
+import type { CrawlState } from './state/crawlState';
 
 export interface CrawlResult {
   nextState: CrawlState;

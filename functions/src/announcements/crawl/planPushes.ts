@@ -3,9 +3,9 @@ import { getCategories } from '../../../../domain/announcement';
 import type { Federation } from '../../../../domain/federation';
 import type { Timestamp } from '../../../../domain/primitives';
 import type { PushRequest } from '../../notifications/pushRequest';
-import type { ItemChange } from './itemRepository';
-import { isDeadlineOpen } from './recheckSchedule';
-import type { StoredItem } from './storedItem';
+import { isDeadlineOpen } from './rechecks/recheckSchedule';
+import type { ItemChange } from './state/itemRepository';
+import type { StoredItem } from './state/storedItem';
 
 type AnnouncementRecord = StoredItem['announcement'];
 
