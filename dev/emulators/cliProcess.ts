@@ -1,9 +1,10 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, open, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { z } from 'zod';
+import { isPortFree } from '../sites/server/ports';
 import type { CliProject } from './cliProject';
 import { LOOPBACK_HOST, PROJECT_ID } from './settings';
 
@@ -13,7 +14,7 @@ const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
 
 const START_TIMEOUT_MS = 400_000;
-const STOP_TIMEOUT_MS = 10_000;
+const STOP_TIMEOUT_MS = 3000;
 const POLL_INTERVAL_MS = 200;
 const LOG_TAIL_LINE_COUNT = 15;
 
@@ -33,6 +34,19 @@ function signalProcessGroup(leaderPid: number | undefined, signal: NodeJS.Signal
     const hasExited = error instanceof Error && 'code' in error && error.code === 'ESRCH';
     if (!hasExited) throw error;
   }
+}
+
+/** A suspended process spawns no further child, so the list is complete. */
+function suspendAndListChildren(leaderPid: number | undefined): number[] {
+  signalProcessGroup(leaderPid, 'SIGSTOP');
+  const { status, stdout } = spawnSync('pgrep', ['-P', String(leaderPid)], { encoding: 'utf8' });
+  return status === 0 ? stdout.trim().split('\n').map(Number) : [];
+}
+
+/** Returns after `STOP_TIMEOUT_MS` at the latest, because another program may hold the port. */
+async function waitUntilPortIsFree(port: number, host: string): Promise<void> {
+  const deadline = Date.now() + STOP_TIMEOUT_MS;
+  while (!(await isPortFree(port, host)) && Date.now() < deadline) await delay(POLL_INTERVAL_MS);
 }
 
 async function fetchFirestorePid(hubPort: number): Promise<number> {
@@ -75,24 +89,28 @@ export async function spawnCli(
   await once(child, 'spawn').finally(() => log.close());
 
   const isRunning = () => child.exitCode === null && child.signalCode === null;
-  const requestShutdown = () => signalProcessGroup(child.pid, 'SIGTERM');
-  process.once('exit', requestShutdown);
-  // The CLI starts the Firestore emulator in a process group of its own.
   let firestorePid: number | undefined;
+
+  // The emulators keep no data. The CLI's own shutdown waits for running functions, and during start-up it
+  // can exit while the Firestore emulator, which has a process group of its own, is being spawned.
+  function killProcesses(): void {
+    const childPids = isRunning() ? suspendAndListChildren(child.pid) : [];
+    for (const pid of new Set([child.pid, firestorePid, ...childPids])) signalProcessGroup(pid, 'SIGKILL');
+  }
+  process.once('exit', killProcesses);
 
   return {
     exited,
     async waitUntilReady(signal) {
       await waitForReadyMessage(logFile, isRunning, signal);
+      // After a crash of the CLI, the Firestore emulator is no longer its child.
       firestorePid = await fetchFirestorePid(project.ports.hub);
     },
     async stop() {
-      requestShutdown();
-      await Promise.race([exited, delay(STOP_TIMEOUT_MS, undefined, { ref: false })]);
-      signalProcessGroup(child.pid, 'SIGKILL');
-      signalProcessGroup(firestorePid, 'SIGKILL');
-      process.off('exit', requestShutdown);
+      process.off('exit', killProcesses);
+      killProcesses();
       await exited;
+      await waitUntilPortIsFree(project.ports.firestore, project.host);
     },
   };
 }

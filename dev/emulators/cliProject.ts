@@ -23,6 +23,7 @@ const FUNCTION_LOAD_TIMEOUT_SECONDS = 180;
 export interface CliProject {
   directory: string;
   functionsDirectory: string;
+  host: string;
   ports: CliPorts;
   environment: Record<string, string>;
   removeFiles: () => Promise<void>;
@@ -71,6 +72,7 @@ export async function createCliProject(host: string, fixedPorts?: EmulatorPorts)
   return {
     directory,
     functionsDirectory: path.join(directory, FUNCTIONS_SOURCE),
+    host,
     ports,
     environment: {
       TMPDIR: temporaryDirectory,
@@ -78,7 +80,7 @@ export async function createCliProject(host: string, fixedPorts?: EmulatorPorts)
       NO_UPDATE_NOTIFIER: '1',
       // The CLI runs `npm show` to find the latest SDK version.
       npm_config_offline: 'true',
-      // The CLI reports its start and stop to an editor extension, by default on a port that it does not own.
+      // The CLI reports its start to an editor extension, by default on a port that it does not own.
       VSCODE_WEBHOOK_PORT: String(ports.hub),
       // Function discovery otherwise listens on a random port from 8000 to 9000.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: temporaryDirectory,

@@ -44,7 +44,8 @@ export function createFirestorePushStore(firestore: Firestore): PushStore {
     },
 
     async saveSentPage(pageId, page) {
-      await sentPages.doc(pageId).set({ ...page, expiresAt: addDays(new Date(), SENT_PAGE_RETENTION_DAYS) });
+      const expiresAt = addDays(new Date(), SENT_PAGE_RETENTION_DAYS);
+      await sentPages.doc(pageId).set({ ...page, expiresAt });
     },
 
     async removePushToken(uid, pushToken) {
