@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ArticleChange } from '../../domain/document';
@@ -18,13 +17,16 @@ const SEGMENT_PROPS = {
   removed: { color: 'danger', style: { textDecorationLine: 'line-through' } },
 } as const;
 
-/** A replaced word and its replacement have no space between them in either version. */
-function needsLeadingSpace(segment: Segment, previous: Segment | undefined): boolean {
+/** The trailing space stays undecorated, so that a replaced word and its replacement do not run together. */
+function SegmentText({ type, text }: Segment) {
+  const words = text.trimEnd();
   return (
-    segment.type === 'added' &&
-    previous?.type === 'removed' &&
-    /\S$/.test(previous.text) &&
-    /^\S/.test(segment.text)
+    <>
+      <AppText variant="reading" {...SEGMENT_PROPS[type]}>
+        {words}
+      </AppText>
+      {text.slice(words.length)}
+    </>
   );
 }
 
@@ -32,18 +34,13 @@ function WordDifference({ segments }: { segments: Segment[] }) {
   const { t } = useTranslation();
   const spokenText = segments
     .map(({ type, text }) =>
-      type === 'unchanged' ? text : ` (${t(`viewer.changes.type.${type}`)}: ${text}) `,
+      type === 'unchanged' ? text : ` (${t(`viewer.changes.type.${type}`)}: ${text.trim()}) `,
     )
     .join('');
   return (
     <AppText variant="reading" aria-label={spokenText}>
       {segments.map((segment, index) => (
-        <Fragment key={index}>
-          {needsLeadingSpace(segment, segments[index - 1]) && ' '}
-          <AppText variant="reading" {...SEGMENT_PROPS[segment.type]}>
-            {segment.text}
-          </AppText>
-        </Fragment>
+        <SegmentText key={index} {...segment} />
       ))}
     </AppText>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
@@ -7,6 +8,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { SearchField } from '../SearchField';
 
+/** `children` follow the field while there are no matches to step through. */
 export function FindBar({
   query,
   setQuery,
@@ -14,7 +16,8 @@ export function FindBar({
   activeMatch,
   goToNextMatch,
   goToPreviousMatch,
-}: TextFind) {
+  children,
+}: TextFind & { children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -25,11 +28,13 @@ export function FindBar({
           onChangeText={setQuery}
           style={styles.field}
         />
-        {matches.length > 1 && (
+        {matches.length > 1 ? (
           <>
             <IconButton icon="chevron-up" label={t('viewer.find.previous')} onPress={goToPreviousMatch} />
             <IconButton icon="chevron-down" label={t('viewer.find.next')} onPress={goToNextMatch} />
           </>
+        ) : (
+          children
         )}
       </View>
       {isFindQuery(query) && (
@@ -41,7 +46,11 @@ export function FindBar({
           style={styles.count}
         >
           {activeMatch
-            ? t('viewer.find.position', { position: matches.indexOf(activeMatch) + 1, count: matches.length })
+            ? t('viewer.find.position', {
+                position: matches.indexOf(activeMatch) + 1,
+                count: matches.length,
+                pageNumber: activeMatch.pageNumber,
+              })
             : t('viewer.find.noMatches')}
         </AppText>
       )}

@@ -1,4 +1,6 @@
 import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GAP, SCREEN_MARGIN } from '../../constants/theme';
 import { useAppModel } from '../../contexts/AppModelContext';
 import { useColors } from '../../contexts/ThemeContext';
 import { webUrlSchema } from '../../domain/primitives';
@@ -50,7 +52,16 @@ export function PdfPane({ localDocument: { localPath, snapshot }, pageNumber, on
         onLinkPress={handleLinkPress}
         onError={handleError}
       />
-      <PageIndicator pageNumber={pageNumber} pageCount={pageCount} onSelect={goToPage} />
+      <PageIndicator
+        pageNumber={pageNumber}
+        pageCount={pageCount}
+        onSelect={goToPage}
+        style={styles.indicator}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { position: 'absolute', right: SCREEN_MARGIN, bottom: GAP },
+});

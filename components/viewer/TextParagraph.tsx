@@ -8,6 +8,12 @@ import type { Paragraph } from '../../lib/library/paragraphs';
 import { AppText } from '../AppText';
 import { SectionLabel } from '../SectionLabel';
 
+const ROLE_PROPS = {
+  body: { variant: 'reading', color: 'textSecondary' },
+  heading: { variant: 'cardTitle', role: 'heading', style: { paddingTop: 8 } },
+  runningLine: { variant: 'caption', color: 'textMuted' },
+} as const;
+
 interface TextParagraphProps {
   paragraph: Paragraph;
   paragraphIndex: number;
@@ -18,7 +24,7 @@ interface TextParagraphProps {
 }
 
 export const TextParagraph = memo(function TextParagraph({
-  paragraph: { text, pageNumber, isPageStart },
+  paragraph: { text, pageNumber, isPageStart, role },
   paragraphIndex,
   matches,
   activeMatch,
@@ -32,12 +38,12 @@ export const TextParagraph = memo(function TextParagraph({
   return (
     <View style={styles.paragraph}>
       {isPageStart && <SectionLabel label={t('viewer.page.label', { pageNumber })} />}
-      <AppText variant="reading" color="textSecondary" selectable>
+      <AppText {...ROLE_PROPS[role]} selectable>
         {splitIntoSpans(text, ownMatches).map((span, spanIndex) => (
           <Text
             key={spanIndex}
             style={[
-              span.isBold && { color: colors.text, fontFamily: FONT_FAMILIES.bold },
+              span.isArticleLabel && { color: colors.text, fontFamily: FONT_FAMILIES.bold },
               span.match && (span.match === activeMatch ? activeMatchStyle : matchStyle),
             ]}
           >

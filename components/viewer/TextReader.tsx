@@ -1,11 +1,10 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { SCREEN_MARGIN } from '../../constants/theme';
 import { useTextFind } from '../../hooks/useTextFind';
 import { findPageStartIndex, splitIntoParagraphs, type Paragraph } from '../../lib/library/paragraphs';
+import { LIST_CONTENT_STYLE } from '../Screen';
 import { FindBar } from './FindBar';
-import { PAGE_INDICATOR_CLEARANCE, PageIndicator } from './PageIndicator';
+import { PageIndicator } from './PageIndicator';
 import { TextParagraph } from './TextParagraph';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 20, minimumViewTime: 100 };
@@ -43,7 +42,9 @@ export function TextReader({ pages, pageNumber, initialQuery, onPageChange }: Te
 
   return (
     <>
-      <FindBar {...find} />
+      <FindBar {...find}>
+        <PageIndicator pageNumber={pageNumber} pageCount={pages.length} onSelect={goToPage} />
+      </FindBar>
       <FlashList
         ref={listRef}
         data={paragraphs}
@@ -59,13 +60,8 @@ export function TextReader({ pages, pageNumber, initialQuery, onPageChange }: Te
         onLoad={() => setIsListLoaded(true)}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChange}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={LIST_CONTENT_STYLE}
       />
-      <PageIndicator pageNumber={pageNumber} pageCount={pages.length} onSelect={goToPage} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: PAGE_INDICATOR_CLEARANCE },
-});

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type UIEvent } from 'react';
-import type { PDFPageProxy } from 'unpdf/pdfjs';
+import { getDocument, type PDFPageProxy } from 'unpdf/pdfjs';
 import type { PdfViewProps } from '../../services/library/PdfView';
 import { readBlob } from './browserFileStorage';
 import { getPreviewSetting } from './previewSettings';
@@ -9,7 +9,6 @@ const PAGE_GAP = 10;
 
 async function loadPages(path: string): Promise<PDFPageProxy[]> {
   if (getPreviewSetting('pdf') === 'unreadable') throw new Error(`Simulated unreadable file at path=${path}`);
-  const { getDocument } = await import('unpdf/pdfjs');
   const data = await (await readBlob(path)).arrayBuffer();
   const pdf = await getDocument({ data, verbosity: 0 }).promise;
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));

@@ -1,6 +1,6 @@
 import { foldText } from '../../domain/turkishText';
 import { parseQuery, type SearchTerm } from '../search/searchText';
-import { getBoldLength, type Paragraph } from './paragraphs';
+import { getArticleLabelLength, type Paragraph } from './paragraphs';
 
 const MIN_QUERY_LENGTH = 2;
 const WORD_SEPARATOR_PATTERN = '[^a-z0-9]+';
@@ -14,7 +14,7 @@ export interface TextMatch {
 
 export interface TextSpan {
   text: string;
-  isBold: boolean;
+  isArticleLabel: boolean;
   match?: TextMatch;
 }
 
@@ -67,14 +67,14 @@ export function findFirstMatchIndex(matches: readonly TextMatch[], pageNumber: n
 
 /** Splits a paragraph wherever its style changes. `matches` are those of this paragraph. */
 export function splitIntoSpans(text: string, matches: readonly TextMatch[]): TextSpan[] {
-  const boldLength = getBoldLength(text);
+  const labelLength = getArticleLabelLength(text);
   const matchBoundaries = matches.flatMap(({ startIndex, endIndex }) => [startIndex, endIndex]);
-  const startIndexes = [...new Set([0, boldLength, ...matchBoundaries])]
+  const startIndexes = [...new Set([0, labelLength, ...matchBoundaries])]
     .filter((index) => index < text.length)
     .sort((left, right) => left - right);
   return startIndexes.map((startIndex, spanIndex) => ({
     text: text.slice(startIndex, startIndexes[spanIndex + 1]),
-    isBold: startIndex < boldLength,
+    isArticleLabel: startIndex < labelLength,
     match: matches.find((match) => match.startIndex <= startIndex && startIndex < match.endIndex),
   }));
 }

@@ -10,6 +10,8 @@ export interface Paragraph {
   text: string;
   pageNumber: number;
   isPageStart: boolean;
+  /** A `runningLine` is a header or footer that the pages repeat. */
+  role: 'body' | 'heading' | 'runningLine';
 }
 
 /** Returns the index after the last sentence, or else the last word, that fits in `maxText`. */
@@ -31,16 +33,55 @@ function splitLongLine(line: string): string[] {
   return [...parts, line.slice(startIndex)];
 }
 
+function splitPage(page: string): string[] {
+  return page
+    .replace(COMBINING_MARKS, '')
+    .split('\n')
+    .flatMap(splitLongLine)
+    .map((text) => text.trim().replace(/\t+/g, CELL_SEPARATOR))
+    .filter(Boolean);
+}
+
+function maskNumbers(text: string): string {
+  return text.replace(/\d+/g, '#');
+}
+
+/** Returns the lines, with masked numbers, that start or end most of the pages. */
+function findRunningLines(pageLines: string[][]): Set<string> {
+  const pageCounts = new Map<string, number>();
+  for (const lines of pageLines) {
+    for (const line of new Set([...lines.slice(0, 1), ...lines.slice(-1)].map(maskNumbers))) {
+      pageCounts.set(line, (pageCounts.get(line) ?? 0) + 1);
+    }
+  }
+  const threshold = Math.max(1, pageLines.length / 2);
+  return new Set([...pageCounts].filter(([, pageCount]) => pageCount > threshold).map(([line]) => line));
+}
+
+/** A heading is a short line in capitals, or the title that precedes an article. */
+function isHeading(text: string, nextText = ''): boolean {
+  if (text.length > MAX_HEADING_LENGTH || /[.,;]$/.test(text)) return false;
+  return ARTICLE_LABEL.test(nextText) || (/\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text));
+}
+
 /** `pages` has one paragraph per line and a tab between table cells. */
 export function splitIntoParagraphs(pages: readonly string[]): Paragraph[] {
-  return pages.flatMap((page, pageIndex) =>
-    page
-      .replace(COMBINING_MARKS, '')
-      .split('\n')
-      .flatMap(splitLongLine)
-      .map((text) => text.trim().replace(/\t+/g, CELL_SEPARATOR))
-      .filter(Boolean)
-      .map((text, index) => ({ text, pageNumber: pageIndex + 1, isPageStart: index === 0 })),
+  const pageLines = pages.map(splitPage);
+  const runningLines = findRunningLines(pageLines);
+
+  function getRole(text: string, index: number, lines: string[]): Paragraph['role'] {
+    const isAtPageEdge = index === 0 || index === lines.length - 1;
+    if (isAtPageEdge && runningLines.has(maskNumbers(text))) return 'runningLine';
+    return isHeading(text, lines[index + 1]) ? 'heading' : 'body';
+  }
+
+  return pageLines.flatMap((lines, pageIndex) =>
+    lines.map((text, index) => ({
+      text,
+      pageNumber: pageIndex + 1,
+      isPageStart: index === 0,
+      role: getRole(text, index, lines),
+    })),
   );
 }
 
@@ -50,8 +91,7 @@ export function findPageStartIndex(paragraphs: readonly Paragraph[], pageNumber:
   return index >= 0 ? index : paragraphs.length - 1;
 }
 
-/** Returns how many leading characters are bold: all of a heading in capitals, or an article's label. */
-export function getBoldLength(text: string): number {
-  const isHeading = text.length <= MAX_HEADING_LENGTH && /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
-  return isHeading ? text.length : (ARTICLE_LABEL.exec(text)?.[0].length ?? 0);
+/** Returns the length of a leading label such as "MADDE 9", or 0. */
+export function getArticleLabelLength(text: string): number {
+  return ARTICLE_LABEL.exec(text)?.[0].length ?? 0;
 }

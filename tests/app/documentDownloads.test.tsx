@@ -27,7 +27,6 @@ import {
   returnToForeground,
   runAndFlush,
 } from '../support/renderApp';
-import { setOnline } from '../support/testServices';
 
 const REMOVAL = { removedAt: '2027-03-01T07:00:00.000Z' };
 
@@ -39,7 +38,7 @@ async function syncDocument(services, document) {
 test('acceptance check 5: an opened document displays offline, and an unopened one does not', async () => {
   const { services } = await openViewer();
   await syncDocument(services, buildDocument({ title: 'Ana Statü' }));
-  setOnline(services, false);
+  await changeConnection(services, false);
   await restartApp(services);
   await navigateToFederation();
 
@@ -198,7 +197,7 @@ describe('the viewer', () => {
     await syncDocument(services, { ...document, ...REMOVAL });
     const { files } = services.fileStorage;
     for (const path of files.keys()) if (!path.startsWith('downloads/')) files.delete(path);
-    setOnline(services, false);
+    await changeConnection(services, false);
     await restartApp(services);
     await navigateToFederation();
 

@@ -103,7 +103,7 @@ test('find highlights the first match and counts all', async () => {
   await findInDocument('vize');
 
   expect(screen.getByText('vizesi')).toHaveStyle(ACTIVE_MATCH_STYLE);
-  expect(screen.getByText('1 of 2 matches')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 2 matches · page 2')).toBeOnTheScreen();
 });
 
 test.each(['Next match', 'Previous match'])(
@@ -115,7 +115,7 @@ test.each(['Next match', 'Previous match'])(
     expect(screen.getByText('VİZE')).toHaveStyle(ACTIVE_MATCH_STYLE);
 
     await pressButton(label);
-    expect(screen.getByText('1 of 2 matches')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 2 matches · page 2')).toBeOnTheScreen();
   },
 );
 

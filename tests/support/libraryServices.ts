@@ -94,7 +94,7 @@ export function buildRevision(overrides = {}) {
         pageNumber: 2,
         segments: [
           { type: 'unchanged', text: 'Yaş sınırı ' },
-          { type: 'removed', text: '30' },
+          { type: 'removed', text: '30 ' },
           { type: 'added', text: '35' },
         ],
       },

@@ -50,7 +50,7 @@ export const viewerMessages = {
       label: 'Belgede bul',
       previous: 'Önceki eşleşme',
       next: 'Sonraki eşleşme',
-      position: '{{position}} / {{count}} eşleşme',
+      position: '{{position}} / {{count}} eşleşme · sayfa {{pageNumber}}',
       noMatches: 'Eşleşme yok',
     },
     changes: {
@@ -125,8 +125,8 @@ export const viewerMessages = {
       label: 'Find in document',
       previous: 'Previous match',
       next: 'Next match',
-      position: '{{position}} of {{count}} matches',
-      position_one: '{{position}} of {{count}} match',
+      position: '{{position}} of {{count}} matches · page {{pageNumber}}',
+      position_one: '{{position}} of {{count}} match · page {{pageNumber}}',
       noMatches: 'No matches',
     },
     changes: {

@@ -39,9 +39,9 @@ test('splits a paragraph at its article label and at each match', () => {
   const match = { startIndex: 10, endIndex: 14 };
 
   expect(splitIntoSpans('MADDE 9 - Vize şarttır', [match])).toEqual([
-    { text: 'MADDE 9', isBold: true },
-    { text: ' - ', isBold: false },
-    { text: 'Vize', isBold: false, match },
-    { text: ' şarttır', isBold: false },
+    { text: 'MADDE 9', isArticleLabel: true },
+    { text: ' - ', isArticleLabel: false },
+    { text: 'Vize', isArticleLabel: false, match },
+    { text: ' şarttır', isArticleLabel: false },
   ]);
 });
