@@ -36,7 +36,7 @@ for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => int
 
 async function startOwnEnvironment() {
   const backendAddress = await startSampleBackend(services, interruptController.signal);
-  const preview = await startPreview();
+  const preview = await startPreview('production');
   services.addService('The browser preview', preview);
   return { backendAddress, url: preview.url };
 }

@@ -7,7 +7,7 @@ import type { StoreDefinition } from '../../lib/storage/persistedStore';
 import type { BackendAddress } from '../backendAddress';
 import { findChromium } from '../findChromium';
 
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 60_000;
 const NAVIGATION_TIMEOUT_MS = 180_000;
 
 export const PHONES = {
@@ -88,6 +88,9 @@ export async function openSession({ browser, url, backendAddress }: Preview, opt
       else if (network !== 'hanging') await route.abort();
     },
   );
+
+  // Without Metro's socket, a source change cannot reload the page in the middle of a session.
+  await context.routeWebSocket(/\/(hot|message)/, () => undefined);
 
   const page = await context.newPage();
   const consoleErrors: string[] = [];

@@ -13,13 +13,13 @@ const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css',
 };
 
-/** Bundles `dev/browser` and serves it on a free loopback port. */
-export async function startPreview() {
+/** Bundles `dev/browser` and serves it on a free loopback port. Only a development bundle has React's warnings. */
+export async function startPreview(mode: 'development' | 'production') {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'saha-preview-'));
-  // A development bundle keeps React's warnings, which the browser tests treat as failures.
+  const modeArgs = mode === 'development' ? ['--dev'] : [];
   await runExpoCommand(
-    ['export', '--dev', '--platform=web', `--output-dir=${outputDirectory}`, 'dev/browser'],
-    { NODE_ENV: 'development' },
+    ['export', ...modeArgs, '--platform=web', `--output-dir=${outputDirectory}`, 'dev/browser'],
+    { NODE_ENV: mode },
   );
 
   const server = createServer((request, response) => {
