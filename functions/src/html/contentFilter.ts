@@ -9,6 +9,8 @@ const MAX_FOOTER_TEXT_LENGTH = 1200;
 const MAX_LINK_LIST_LABEL_LENGTH = 30;
 const MIN_LINK_LIST_LINK_COUNT = 3;
 
+/** Without attributes these declare nothing, and they make up most of a long page. */
+const TEXT_TAGS = new Set(['p', 'span', 'strong', 'b', 'em', 'br', 'li', 'tr', 'td']);
 const CONTAINER_TAGS = new Set(['div', 'section', 'ul', 'ol', 'table', 'tr', 'td', 'center']);
 
 const ASSISTIVE_CLASS_PATTERN = /sr-only|screen-reader|visually-?hidden|material-(icons|symbols)/;
@@ -36,6 +38,7 @@ function isWidget(element: Element, names: string): boolean {
 }
 
 function isDeclaredNonContent(element: Element): boolean {
+  if (TEXT_TAGS.has(element.name) && Object.keys(element.attribs).length === 0) return false;
   if (element.name === 'button' || isAssistiveText(element)) return true;
   const names = getElementNames(element);
   return getOwnRegion(element) !== 'content' || isHidden(element, names) || isWidget(element, names);

@@ -27,24 +27,26 @@ export function listSiblings(node: AnyNode, direction: 'prev' | 'next'): AnyNode
   return siblings;
 }
 
+function collectElements(nodes: AnyNode[], elements: Element[], isExcluded?: ElementPredicate): Element[] {
+  for (const node of nodes) {
+    if (!hasChildren(node) || (isTag(node) && isExcluded?.(node))) continue;
+    if (isTag(node)) elements.push(node);
+    collectElements(node.children, elements, isExcluded);
+  }
+  return elements;
+}
+
 /** Returns the elements among `nodes` and their descendants in document order, without excluded subtrees. */
 export function listElements(nodes: AnyNode[], isExcluded?: ElementPredicate): Element[] {
-  const elements: Element[] = [];
-  function visitNode(node: AnyNode): void {
-    if (isTag(node)) {
-      if (isExcluded?.(node)) return;
-      elements.push(node);
-    }
-    if (hasChildren(node)) node.children.forEach(visitNode);
-  }
-  nodes.forEach(visitNode);
-  return elements;
+  return collectElements(nodes, [], isExcluded);
 }
 
 /** Caches `compute` per element. The tree must not change afterwards. */
 export function memoizeByElement<Value>(compute: (element: Element) => Value): (element: Element) => Value {
   const values = new WeakMap<Element, Value>();
   return (element) => {
+    // Most elements are leaves, which cost less to compute again than to cache.
+    if (element.children.length <= 1 && !element.children.some(isTag)) return compute(element);
     const cachedValue = values.get(element);
     if (cachedValue !== undefined) return cachedValue;
     const value = compute(element);

@@ -21,14 +21,20 @@ export function getBaseUrl($: CheerioAPI, pageUrl: string): string {
   return resolveUrl($('base[href]').attr('href'), pageUrl) ?? pageUrl;
 }
 
+/** Returns the target of a link, or of an element that a script opens from `data-href`. */
+export function getLinkUrl({ name, attribs }: Element, baseUrl: string): string | undefined {
+  return (
+    resolveUrl(name === 'a' ? attribs.href : undefined, baseUrl) ?? resolveUrl(attribs['data-href'], baseUrl)
+  );
+}
+
 /** Returns every `<a>` that leads to an http(s) URL, in document order. */
 export function extractLinks($: CheerioAPI, pageUrl: string): Link[] {
   const baseUrl = getBaseUrl($, pageUrl);
   return $('a[href], a[data-href]')
     .toArray()
     .flatMap((element) => {
-      const url =
-        resolveUrl(element.attribs.href, baseUrl) ?? resolveUrl(element.attribs['data-href'], baseUrl);
+      const url = getLinkUrl(element, baseUrl);
       return url ? [{ url, text: getInlineText(element), element }] : [];
     });
 }

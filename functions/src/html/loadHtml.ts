@@ -65,5 +65,5 @@ export function decodeLeadingText(resource: Resource): string {
 export function isMarkup(resource: Resource): boolean {
   const text = decodeLeadingText(resource);
   const isBinary = text.startsWith('%PDF') || text.includes('\0');
-  return !isBinary && /<[!?a-z]|^\s+$/i.test(text);
+  return !isBinary && /^[^<{]*<[!?a-z]|^\s+$/i.test(text);
 }

@@ -40,6 +40,6 @@ const getRelatedChildren = memoizeByElement((parent) => {
 /** True for one of several teasers, and for a heading such as "Diğer Haberler" and the siblings after it. */
 export function isRelatedItem(element: Element): boolean {
   const parent = getParentElement(element);
-  if (!parent || parent.children.length === 1) return false;
+  if (!parent || parent.name === 'tr' || parent.children.length === 1) return false;
   return getRelatedChildren(parent)?.has(element) ?? false;
 }

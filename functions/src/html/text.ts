@@ -15,8 +15,8 @@ export const BLOCK_TAGS = new Set(
 /** A larger cell is page layout, and its line breaks are paragraph breaks. */
 const MAX_DATA_CELL_LINE_COUNT = 4;
 
-/** Soft hyphens, zero-width characters and the private-use glyphs of icon fonts. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff\ue000-\uf8ff]/g;
+/** Soft hyphens, zero-width characters, the private-use glyphs of icon fonts, and control characters. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufeff\ue000-\uf8ff]|[^\P{Cc}\s]/gu;
 
 /** A paragraph, heading, list item or table row. */
 export interface TextLine {
@@ -47,48 +47,57 @@ function readRow(row: Element, isExcluded?: ElementPredicate): TextLine[] {
   return [{ text, textNodes: cells.flat().flatMap(({ textNodes }) => textNodes) }];
 }
 
-/** Returns the non-blank lines of `nodes`, without the subtrees that `isExcluded` matches. */
-export function readLines(nodes: AnyNode[], isExcluded?: ElementPredicate): TextLine[] {
-  const lines: TextLine[] = [];
-  let textNodes: Text[] = [];
+interface LineReader {
+  lines: TextLine[];
+  /** The text nodes of the unfinished line. */
+  textNodes: Text[];
+  isExcluded?: ElementPredicate;
+}
 
-  function endLine(): void {
-    if (textNodes.length === 0) return;
-    const text = normalizeWhitespace(textNodes.map(({ data }) => data).join(''));
-    if (text) lines.push({ text, textNodes });
-    textNodes = [];
-  }
+function endLine(reader: LineReader): void {
+  const { textNodes } = reader;
+  if (textNodes.length === 0) return;
+  const text = normalizeWhitespace(textNodes.reduce((rawText, { data }) => rawText + data, ''));
+  if (text) reader.lines.push({ text, textNodes });
+  reader.textNodes = [];
+}
 
-  function visitElement(element: Element): void {
-    if (NON_TEXT_TAGS.has(element.name) || isExcluded?.(element)) return;
-    if (element.name !== 'tr') return element.children.forEach(visitNode);
-    for (const line of readRow(element, isExcluded)) lines.push(line);
-  }
+function readElement(element: Element, reader: LineReader): void {
+  if (NON_TEXT_TAGS.has(element.name) || reader.isExcluded?.(element)) return;
+  if (element.name !== 'tr') return readNodes(element.children, reader);
+  for (const line of readRow(element, reader.isExcluded)) reader.lines.push(line);
+}
 
-  function visitNode(node: AnyNode): void {
+function readNodes(nodes: AnyNode[], reader: LineReader): void {
+  for (const node of nodes) {
     if (isText(node)) {
-      if (textNodes.length > 0 || /\S/.test(node.data)) textNodes.push(node);
+      if (reader.textNodes.length > 0 || /\S/.test(node.data)) reader.textNodes.push(node);
     } else if (isTag(node)) {
       const isBlock = BLOCK_TAGS.has(node.name);
-      if (isBlock) endLine();
-      visitElement(node);
-      if (isBlock) endLine();
+      if (isBlock) endLine(reader);
+      readElement(node, reader);
+      if (isBlock) endLine(reader);
     } else if (hasChildren(node)) {
-      node.children.forEach(visitNode);
+      readNodes(node.children, reader);
     }
   }
+}
 
-  nodes.forEach(visitNode);
-  endLine();
-  return lines;
+/** Returns the non-blank lines of `nodes`, without the subtrees that `isExcluded` matches. */
+export function readLines(nodes: AnyNode[], isExcluded?: ElementPredicate): TextLine[] {
+  const reader: LineReader = { lines: [], textNodes: [], isExcluded };
+  readNodes(nodes, reader);
+  endLine(reader);
+  return reader.lines;
 }
 
 /** Returns NFC text with one paragraph, list item or table row per line. A tab separates table cells. */
 export function getBlockText(nodes: AnyNode | AnyNode[]): string {
-  return joinLines(readLines([nodes].flat()));
+  return joinLines(readLines(Array.isArray(nodes) ? nodes : [nodes]));
 }
 
 /** Returns NFC text on one line. */
 export function getInlineText(nodes: AnyNode | AnyNode[], isExcluded?: ElementPredicate): string {
-  return joinLines(readLines([nodes].flat(), isExcluded), ' ').replaceAll('\t', ' ');
+  const lines = readLines(Array.isArray(nodes) ? nodes : [nodes], isExcluded);
+  return joinLines(lines, ' ').replaceAll('\t', ' ');
 }

@@ -1,10 +1,11 @@
 import { isTag, isText, type Element } from 'domhandler';
-import { isHeading, memoizeByElement } from './dom';
+import { isHeading, listElements, memoizeByElement } from './dom';
 import { getLinkedFileFormat } from './fileLinks';
 import { NON_TEXT_TAGS } from './text';
 
 /** Totals over a subtree. Plain text is the text outside links to pages. */
 export interface TextStatistics {
+  elementCount: number;
   plainTextLength: number;
   longestPlainTextLength: number;
   pageLinkCount: number;
@@ -21,6 +22,7 @@ export interface TextStatistics {
 const MEDIA_TAGS = new Set(['img', 'iframe', 'embed', 'object']);
 
 function addStatistics(total: TextStatistics, child: TextStatistics): void {
+  total.elementCount += child.elementCount;
   total.plainTextLength += child.plainTextLength;
   total.longestPlainTextLength = Math.max(total.longestPlainTextLength, child.longestPlainTextLength);
   total.pageLinkCount += child.pageLinkCount;
@@ -31,12 +33,20 @@ function addStatistics(total: TextStatistics, child: TextStatistics): void {
   total.hasArticleMarkup ||= child.hasArticleMarkup;
 }
 
+/** The heading of an accordion panel links to a fragment, and not to another page. */
+function isLinkedHeading(element: Element): boolean {
+  return (
+    isHeading(element) && listElements([element]).some(({ attribs }) => attribs.href?.includes('#') === false)
+  );
+}
+
 function computeStatistics(element: Element): TextStatistics {
   const { name, attribs, children } = element;
   const href = name === 'a' ? attribs.href : undefined;
   const isFileLink = href !== undefined && getLinkedFileFormat(href.trim()) !== undefined;
   const isPageLink = href !== undefined && !isFileLink;
   const statistics: TextStatistics = {
+    elementCount: 1,
     plainTextLength: 0,
     longestPlainTextLength: 0,
     pageLinkCount: Number(isPageLink),
@@ -55,8 +65,7 @@ function computeStatistics(element: Element): TextStatistics {
     statistics.plainTextLength += textLength;
     statistics.longestPlainTextLength = Math.max(statistics.longestPlainTextLength, textLength);
   }
-  if (isHeading(element) && statistics.plainTextLength === 0)
-    statistics.linkedHeadingCount = statistics.pageLinkCount;
+  if (statistics.plainTextLength === 0 && isLinkedHeading(element)) statistics.linkedHeadingCount = 1;
   return statistics;
 }
 

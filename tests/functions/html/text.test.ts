@@ -9,7 +9,7 @@ function parseNodes(html: string) {
 test.each([
   ['paragraphs and line breaks', '<p>Bir\n iki</p><p>&nbsp;</p>üç<br>dört', 'Bir iki\nüç\ndört'],
   ['a word that markup splits', '<p><b>An</b><span>trenör</span></p>', 'Antrenör'],
-  ['decomposed and invisible characters', 'S\u0327am\u00adpi\u200byona', 'Şampiyona'],
+  ['decomposed and invisible characters', 'S\u0327am\u00adpi\u200byo\u0007na', 'Şampiyona'],
   ['code and form values', '<script>a()</script><style>p{}</style><select><option>İl</select>Metin', 'Metin'],
   ['escaped markup', '&lt;b&gt;Kalın&lt;/b&gt;', '<b>Kalın</b>'],
   ['a data table', '<table><tr><td>Rize<br>Merkez</td><td>24</td></tr></table>', 'Rize Merkez\t24'],

@@ -52,12 +52,10 @@ function listDisplayedCandidates(fields: TextField[], listingTitle: string | und
     (field) => field.text.length >= MIN_PARAGRAPH_LENGTH && isContent(field),
   );
   return fields.flatMap((field, index) => {
-    if (!canBeTitle(field, listingTitle)) return [];
-    return {
-      ...field,
-      isFirstText: field === firstField,
-      followsParagraph: paragraphIndex >= 0 && index > paragraphIndex,
-    };
+    const followsParagraph = paragraphIndex >= 0 && index > paragraphIndex;
+    const isWithinBody = followsParagraph && !isMarkedAsTitle(field) && field.text !== listingTitle;
+    if (isWithinBody || !canBeTitle(field, listingTitle)) return [];
+    return { ...field, isFirstText: field === firstField, followsParagraph };
   });
 }
 

@@ -10,6 +10,8 @@ import { extractMappedListing, extractWordPressListing } from './jsonListing';
 import { detectListingFormat } from './listingFormat';
 import { removeDuplicates } from './collections';
 
+const FALLBACK_TITLE_WORD_COUNT = 12;
+
 export interface ListingOptions {
   now: Date;
   /** JSON without a mapping is read as WordPress posts. */
@@ -31,8 +33,17 @@ function extractItems(resource: Resource, { now, fieldMapping }: ListingOptions)
   }
 }
 
+/** A CMS accepts a post without a title. Its first words then stand in for one. */
+function addMissingTitle(item: ListingItem): ListingItem {
+  if (item.title) return item;
+  const [firstLine = ''] = item.content?.body.split('\n', 1) ?? [];
+  return { ...item, title: firstLine.split(' ', FALLBACK_TITLE_WORD_COUNT).join(' ') };
+}
+
 /** Returns the items of a listing in any format, in its own order and with distinct URLs. */
 export function extractListing(resource: Resource, options: ListingOptions): ListingItem[] {
-  const items = extractItems(resource, options).filter(({ title }) => title);
+  const items = extractItems(resource, options)
+    .map(addMissingTitle)
+    .filter(({ title }) => title);
   return removeDuplicates(disambiguateInlineUrls(items), ({ sourceUrl }) => sourceUrl);
 }

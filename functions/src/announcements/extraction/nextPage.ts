@@ -1,8 +1,11 @@
 import type { CheerioAPI } from 'cheerio';
 import type { Element } from 'domhandler';
+import { isAssistiveText } from '../../html/contentFilter';
 import { findClosest, getElementNames, getParentElement } from '../../html/dom';
 import { extractLinks, getBaseUrl, resolveUrl, type Link } from '../../html/links';
 import { loadHtml } from '../../html/loadHtml';
+import { getInlineText } from '../../html/text';
+import { getTextStatistics } from '../../html/textStatistics';
 import type { Resource } from '../../http/HttpClient';
 import { foldAligned } from '../../text/alignedFolding';
 import { readFeed } from './feedListing';
@@ -19,6 +22,7 @@ const AMBIGUOUS_NEXT_SYMBOLS = ['»', '>>'];
 /** Their arrows and numbers select a month or a slide. */
 const OTHER_CONTROL_PATTERN = /calendar|takvim|carousel|slider|swiper/;
 
+const MAX_PAGE_LABEL_LENGTH = 30;
 const CURRENT_PAGE_SELECTOR = '[aria-current], .active, .current, .selected, .aktif';
 const JSON_NEXT_PAGE_PATHS = ['next', 'next_page_url', 'nextPageUrl', 'links.next', 'data.next_page_url'];
 
@@ -75,7 +79,8 @@ function isOtherControl(link: Link): boolean {
 function findCurrentPageLabel($: CheerioAPI): number | undefined {
   const label = $(CURRENT_PAGE_SELECTOR)
     .toArray()
-    .map((element) => $(element).text().trim())
+    .filter((element) => getTextStatistics(element).plainTextLength <= MAX_PAGE_LABEL_LENGTH)
+    .map((element) => getInlineText(element, isAssistiveText))
     .findLast((text) => /^\d{1,3}$/.test(text));
   return label ? Number(label) : undefined;
 }

@@ -2,7 +2,10 @@ import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { isAssistiveText } from '../../html/contentFilter';
 import { getElementNames, isHeading, type ElementPredicate } from '../../html/dom';
 import { BLOCK_TAGS, getInlineText, NON_TEXT_TAGS } from '../../html/text';
+import { getTextStatistics } from '../../html/textStatistics';
 import { isDateText } from './dateline';
+
+const MAX_DATE_BADGE_LENGTH = 60;
 
 export type FieldRole = 'title' | 'excerpt' | 'metadata';
 
@@ -69,7 +72,10 @@ function isSeparateField(element: Element): boolean {
     return true;
   }
   // Bold text is emphasis within a title: "<b>29 Ekim</b> Cumhuriyet Kupası".
-  return !BOLD_TAGS.has(element.name) && isDateText(getInlineText(element));
+  if (BOLD_TAGS.has(element.name)) return false;
+  return (
+    getTextStatistics(element).plainTextLength <= MAX_DATE_BADGE_LENGTH && isDateText(getInlineText(element))
+  );
 }
 
 /** Splits `nodes` into runs of consecutive nodes. Each separator is a run of its own. */
@@ -98,7 +104,9 @@ export function readTextFields(
 
   function visitPhrase(phrase: AnyNode[], context: FieldContext): void {
     const elements = phrase.filter(isTag);
-    const lastNode = phrase.at(-1);
+    const lastNode = phrase.findLast((node) =>
+      isText(node) ? /\S/.test(node.data) : isTag(node) && node.children.length > 0,
+    );
     // Elements without text between them are separate fields, except in a heading.
     const isOneField = phrase.some(hasWords) || (context.heading && elements.length > 1);
     const text = isOneField && getInlineText(phrase, isAssistiveText);

@@ -25,6 +25,16 @@ test.each([
       <div class="collapse" style="display:none"><small>${row.date}</small><p>${row.excerpt}</p></div></div>`,
   ],
   [
+    'panels that an anchor opens',
+    (row: Row) => `<div><h4><a href="/duyurular#p${row.index}">${row.title}</a> <i class="icon"></i></h4>
+      <div id="p${row.index}">${row.date}<p>${row.excerpt}</p></div></div>`,
+  ],
+  [
+    'dialogs',
+    (row: Row) => `<p><a href="#" data-target="#m${row.index}">${row.title}</a> ${row.date}</p>
+      <div class="modal" id="m${row.index}"><div class="modal-body">${row.excerpt}</div><button>Kapat</button></div>`,
+  ],
+  [
     'disclosure elements',
     (row: Row) =>
       `<details><summary>${row.title} <time>${row.date}</time></summary><p>${row.excerpt}</p></details>`,

@@ -49,6 +49,18 @@ describe('WordPress posts', () => {
     });
   });
 
+  test('titles an untitled post with its first words', () => {
+    const untitledPost = { ...POST, link: `${ORIGIN}/?p=13`, title: { rendered: '' } };
+
+    expect(extractPosts([untitledPost, POST])[0]?.title).toBe('Kamp 2 Nisan’da başlıyor.');
+  });
+
+  test('rejects posts that follow a server warning', () => {
+    const resource = createResource(`Notice: undefined index\n${JSON.stringify([POST])}`);
+
+    expect(() => extractListing(resource, { now: NOW })).toThrow('is not HTML, a feed or JSON');
+  });
+
   test('skips an invalid post and keeps the others', () => {
     expect(extractPosts([null, { ...POST, link: 'javascript:void(0)' }, POST])).toHaveLength(1);
   });

@@ -1,6 +1,6 @@
 import { isText, type AnyNode, type Element } from 'domhandler';
 import { listElements } from '../../../html/dom';
-import { resolveUrl } from '../../../html/links';
+import { getLinkUrl, resolveUrl } from '../../../html/links';
 import { readTextFields, type TextField } from '../textFields';
 import { getTextKey } from '../titleText';
 import type { ItemBlock } from './itemBlocks';
@@ -34,9 +34,13 @@ export interface BlockContent extends ItemBlock {
   attributeTexts: string[];
 }
 
-function getHref({ name, attribs }: Element, baseUrl: string): string | undefined {
-  const url = resolveUrl(name === 'a' ? attribs.href : attribs['data-href'], baseUrl);
-  return url ?? resolveUrl(attribs.onclick && SCRIPTED_URL_PATTERN.exec(attribs.onclick)?.[1], baseUrl);
+function getScriptedUrl({ attribs }: Element, baseUrl: string): string | undefined {
+  return resolveUrl(attribs.onclick && SCRIPTED_URL_PATTERN.exec(attribs.onclick)?.[1], baseUrl);
+}
+
+/** True for a link such as `/duyurular#panel-3`, which opens a part of the listing itself. */
+function isSamePageAnchor(url: string, baseUrl: string): boolean {
+  return url.startsWith(baseUrl) && /^#(?![/!])/.test(url.slice(baseUrl.length));
 }
 
 function isProse(node: AnyNode | null): boolean {
@@ -44,8 +48,8 @@ function isProse(node: AnyNode | null): boolean {
 }
 
 function readLink(element: Element, baseUrl: string): BlockLink[] {
-  const url = getHref(element, baseUrl);
-  if (!url || SHARE_URL_PATTERN.test(url)) return [];
+  const url = getLinkUrl(element, baseUrl) ?? getScriptedUrl(element, baseUrl);
+  if (!url || SHARE_URL_PATTERN.test(url) || isSamePageAnchor(url, baseUrl)) return [];
   return [{ url, element, isInProse: isProse(element.prev) || isProse(element.next) }];
 }
 

@@ -1,6 +1,6 @@
 import { parseFirstTime } from '../publicationTime';
 import type { CandidateItem } from './candidateItems';
-import { getItemRegion } from './listScore';
+import { getBlockRegion } from './itemBlocks';
 
 /** Reduces the URLs of one kind of item to one text: `/haber/12/kis-kampi` gives `/haber/0/`. */
 function getUrlShape(url: string): string {
@@ -27,7 +27,7 @@ export function findFeaturedItems(
   return otherItems.filter((item) => {
     if (!item.url || !item.dateText || listedUrls.has(item.url) || getUrlShape(item.url) !== urlShape)
       return false;
-    const isBesideList = ['content', 'slider'].includes(getItemRegion(item));
+    const isBesideList = ['content', 'slider'].includes(getBlockRegion(item.block.element));
     return isBesideList && (parseFirstTime([item.dateText], now) ?? '') >= newestTime;
   });
 }

@@ -1,12 +1,16 @@
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
-import { getOwnRegion } from '../../../html/boilerplate';
-import { getElementNames, isHeading, listElements } from '../../../html/dom';
+import { getOwnRegion, getRegion, type Region } from '../../../html/boilerplate';
+import { getElementNames, getParentElement, isHeading, listElements } from '../../../html/dom';
 import { NON_TEXT_TAGS } from '../../../html/text';
 import { getTextStatistics } from '../../../html/textStatistics';
 import { groupByKey } from '../collections';
+import { MAX_LISTING_ITEM_COUNT } from '../errors';
 
-/** An element with more links than this holds a list, and is not an item of one. */
+/** An element with more links or descendants than this holds a list, and is not an item of one. */
 const MAX_BLOCK_LINK_COUNT = 30;
+const MAX_BLOCK_ELEMENT_COUNT = 3000;
+/** Enough rows to tell that a listing exceeds the item limit, even at three rows per item. */
+const MAX_GROUP_SIZE = 4 * MAX_LISTING_ITEM_COUNT;
 const MAX_PAGER_TEXT_LENGTH = 20;
 
 const SKIPPED_TAGS = new Set([...NON_TEXT_TAGS, 'thead', 'tfoot']);
@@ -30,9 +34,21 @@ export function getSignature({ name, attribs }: Element): string {
   return className ? `${name}.${className.replace(/\d+/g, '')}` : name;
 }
 
+/** The element's own names do not count, because `menu-item` and `slide` also style real lists. */
+export function getBlockRegion(element: Element): Region {
+  return getRegion(getParentElement(element) ?? element);
+}
+
 function countLinks(element: Element): number {
   const { pageLinkCount, fileLinkCount } = getTextStatistics(element);
   return pageLinkCount + fileLinkCount;
+}
+
+function hasItemSize(element: Element): boolean {
+  return (
+    countLinks(element) <= MAX_BLOCK_LINK_COUNT &&
+    getTextStatistics(element).elementCount <= MAX_BLOCK_ELEMENT_COUNT
+  );
 }
 
 function hasContent(element: Element): boolean {
@@ -63,7 +79,7 @@ export function findRepeatedGroups(parents: Element[]): Element[][] {
     const groups = signatureGroups.length > 1 ? [...signatureGroups, tagGroup] : signatureGroups;
     const candidateGroups = groups
       .filter((group) => isRepeated(group) || isSingleItem(group))
-      .map((group) => group.filter((element) => countLinks(element) <= MAX_BLOCK_LINK_COUNT));
+      .map((group) => group.filter(hasItemSize).slice(0, MAX_GROUP_SIZE));
     return [...candidateGroups, ...signatureGroups.flatMap(findRepeatedGroups)];
   });
 }

@@ -1,3 +1,4 @@
+import { isNoiseText } from '../../../html/contentLines';
 import { getLinkedFileFormat } from '../../../html/fileLinks';
 import { findCommonValues, findHighestScoring, sumWeights } from '../collections';
 import { isDateText } from '../dateline';
@@ -31,7 +32,7 @@ function canBeTitle({ text, textKey, heading, link }: BlockField): boolean {
   if (!/\p{L}{2}/u.test(text) || isActionLabel(textKey) || COUNTER_PATTERN.test(textKey)) return false;
   // Editors do title an announcement "Duyuru".
   if (isGenericLabel(textKey)) return textKey === 'duyuru' && (heading ?? link) !== undefined;
-  return !isDateText(text);
+  return !isDateText(text) && (heading !== undefined || link !== undefined || !isNoiseText(text));
 }
 
 function chooseTitleField(

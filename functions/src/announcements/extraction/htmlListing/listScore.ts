@@ -1,9 +1,10 @@
 import type { Element } from 'domhandler';
-import { getRegion, type Region } from '../../../html/boilerplate';
-import { findClosest, getElementNames, getParentElement } from '../../../html/dom';
+import type { Region } from '../../../html/boilerplate';
+import { findClosest, getElementNames } from '../../../html/dom';
 import { countOccurrences, sumWeights } from '../collections';
 import { isActionLabel } from '../titleText';
 import type { CandidateItem } from './candidateItems';
+import { getBlockRegion } from './itemBlocks';
 
 /** A menu entry scores about 0.2, a bare headline 1, and a dated card 3. */
 const ITEM_WEIGHTS = { titleLength: 1, hasDate: 1.5, hasBodyText: 0.3, hasTitleMarkup: 0.2 };
@@ -69,16 +70,11 @@ function isTeaser({ url, dateText, titleField, block }: CandidateItem): boolean 
   return Boolean(url && dateText && isSmall && (titleField?.link ?? hasActionLink));
 }
 
-/** The item's own names do not count, because `menu-item` and `slide` also style real lists. */
-export function getItemRegion({ block }: CandidateItem): Region {
-  return getRegion(getParentElement(block.element) ?? block.element);
-}
-
 /** Returns how likely `items` is the page's list of announcements, or 0 when it is no such list. */
 export function scoreList(items: CandidateItem[], pageUrl: string): number {
   const [firstItem] = items;
   if (!firstItem) return 0;
-  const { factor, minMeanScore, maxCountedItems } = REGION_RULES[getItemRegion(firstItem)];
+  const { factor, minMeanScore, maxCountedItems } = REGION_RULES[getBlockRegion(firstItem.block.element)];
   const totalScore = items.reduce((sum, item) => sum + scoreItem(item), 0);
   const meanScore = (totalScore / items.length) * getSameHostShare(items) * measureUniformity(items);
   const isSingleItem = items.length === 1;
