@@ -8,6 +8,7 @@ export type CatalogChange = {
 /** A write outside the four synced collections: crawl state, a subcollection, the push outbox. */
 export interface DocumentWrite {
   path: string;
+  /** JSON values only. */
   data: object;
   /** Deep-merges `data` into the stored document instead of replacing it. */
   merge?: boolean;

@@ -5,7 +5,11 @@ import { createCatalogWrites, CURSORS_PATH } from './catalogWrites';
 /** Every catalog commit contends for `status/cursors`, so the SDK's default of 5 attempts is too few. */
 const MAX_TRANSACTION_ATTEMPTS = 15;
 
-/** `firestore` must have the `ignoreUndefinedProperties` setting. */
+/** The SDK's `ignoreUndefinedProperties` would also drop a map whose fields are all `undefined`. */
+function omitUndefinedFields(data: object): object {
+  return JSON.parse(JSON.stringify(data)) as object;
+}
+
 export function createFirestoreCatalogStore(firestore: Firestore, getCurrentTime: () => Date): CatalogStore {
   return {
     async readDocument(path) {
@@ -28,7 +32,7 @@ export function createFirestoreCatalogStore(firestore: Firestore, getCurrentTime
           }
           for (const path of deletedPaths) transaction.delete(firestore.doc(path));
           for (const { path, data, merge = false } of allWrites)
-            transaction.set(firestore.doc(path), data, { merge });
+            transaction.set(firestore.doc(path), omitUndefinedFields(data), { merge });
         },
         { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
       );
