@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../components/Banner';
@@ -44,6 +44,15 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   const selection = useCalendarEvents(chosenFilter, eventId);
   const { filter, federationIds, events, focusedEvent } = selection;
   const clearEventId = () => navigation.setParams({ eventId: undefined });
+
+  // Other tabs scroll to their top on a second tap; this one returns to today.
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) navigation.setParams({ eventId: undefined });
+      }),
+    [navigation],
+  );
 
   function changeFilter(changes: Partial<CalendarFilter>): void {
     setChosenFilter({ ...filter, ...changes });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCatalogSync } from '../../hooks/useCatalogSync';
+import { useUnreadableProgrammes } from '../../hooks/useUnreadableProgrammes';
 import { EmptyState } from '../EmptyState';
 import type { CalendarFilterProps } from './CalendarFilterBar';
 
@@ -9,6 +10,8 @@ export function CalendarEmptyState({ selection, onChange }: CalendarFilterProps)
   const { refreshCatalog } = useCatalogSync();
   const { filter, federationIds, yearOptions } = selection;
   const latestYear = yearOptions.filter(({ eventCount }) => eventCount > 0).at(-1)?.year;
+  const unreadableProgrammes = useUnreadableProgrammes(federationIds);
+  const hasUnreadableProgramme = federationIds.length > 0 && unreadableProgrammes.length > 0;
 
   if (latestYear === undefined && federationIds.length === 0) {
     return (
@@ -24,7 +27,11 @@ export function CalendarEmptyState({ selection, onChange }: CalendarFilterProps)
     <EmptyState
       icon="calendar"
       title={t('calendar.noMatch.title')}
-      message={t('calendar.noMatch.message', { year: filter.year })}
+      message={
+        hasUnreadableProgramme
+          ? t('calendar.unreadable.message')
+          : t('calendar.noMatch.message', { year: filter.year })
+      }
       action={
         latestYear === undefined
           ? { label: t('calendar.noMatch.showAll'), onPress: () => onChange({ federations: [] }) }

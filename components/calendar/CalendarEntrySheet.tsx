@@ -65,7 +65,11 @@ export function CalendarEntrySheet({
         <AppText color="textSecondary">{message}</AppText>
       </ScreenScrollView>
       <ScreenFooter>
-        <Button {...action} isBusy={pendingEventId === event.id} />
+        <Button
+          {...action}
+          variant={isPermissionDenied || state === 'outdated' ? 'primary' : 'secondary'}
+          isBusy={pendingEventId === event.id}
+        />
         <Button label={t('common.cancel')} variant="text" color="textSecondary" onPress={onClose} />
       </ScreenFooter>
     </Sheet>

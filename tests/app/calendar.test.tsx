@@ -101,6 +101,36 @@ test('"Today" scrolls back to today', async () => {
   expect(getAnchorRowIndex()).toBe(getRowIndex('Hafta 10'));
 });
 
+test('a second tap on the tab scrolls back to today', async () => {
+  const services = await openCalendar(WEEKLY_EVENTS);
+  await tapReminder(services, WEEKLY_EVENTS[15].id);
+
+  await pressTab('Calendar');
+
+  expect(getAnchorRowIndex()).toBe(getRowIndex('Hafta 10'));
+});
+
+test('keeps its scroll position while the user visits another tab', async () => {
+  await openCalendar(WEEKLY_EVENTS);
+  await pressButton('Today');
+  await pressTab('More');
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await pressTab('Calendar');
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+test('a second link to the same event scrolls to it again', async () => {
+  const services = await openCalendar(WEEKLY_EVENTS);
+  await tapReminder(services, WEEKLY_EVENTS[15].id);
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await tapReminder(services, WEEKLY_EVENTS[15].id);
+
+  expect(getAnchorRowIndex()).toBe(getRowIndex('Hafta 16'));
+});
+
 test('starts with the followed federations', async () => {
   await openCalendar(EVENTS, { followedIds: ['boks'] });
 

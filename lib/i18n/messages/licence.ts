@@ -1,7 +1,7 @@
 export const licenceMessages = {
   tr: {
     title: 'Vize takibi',
-    level: '{{level}}. Kademe',
+    level: '{{level}}.\u00a0Kademe',
     levelName: {
       '1': 'Yardımcı Antrenör',
       '2': 'Temel Antrenör',

@@ -70,6 +70,9 @@ export function createCalendarScenarios({ events }: SampleCatalog): Scenario[] {
   const upcomingEvents = events
     .filter(({ startDate, removedAt }) => startDate > shiftDate(TODAY, 1) && !removedAt)
     .sort((left, right) => left.startDate.localeCompare(right.startDate));
+  const distantEvent = upcomingEvents
+    .filter(({ startDate }) => startDate > shiftDate(TODAY, 180))
+    .find((event) => !events.some((other) => other !== event && other.name === event.name));
 
   return [
     ...createCatalogScenarios('calendar'),
@@ -90,9 +93,7 @@ export function createCalendarScenarios({ events }: SampleCatalog): Scenario[] {
       events.find(({ removedAt }) => removedAt),
       (event) => [createRemovedEventScenario(event)],
     ),
-    ...createRecordScenarios('calendar-from-search', upcomingEvents.at(-1), (event) => [
-      createSearchScenario(event),
-    ]),
+    ...createRecordScenarios('calendar-from-search', distantEvent, (event) => [createSearchScenario(event)]),
     ...createRecordScenarios('calendar-remind-me', upcomingEvents[0], ({ federationId, name }) => [
       createScenario('remind-me', createFollowsEntry([federationId]), (t) => [
         `${t('reminder.remindMe')}: ${name}`,
