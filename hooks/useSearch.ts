@@ -5,12 +5,14 @@ import { getIstanbulDate } from '../lib/feed/announcementDates';
 import { loadFoldedPages } from '../lib/search/documentPages';
 import { searchCatalog } from '../lib/search/searchCatalog';
 import { parseQuery } from '../lib/search/searchText';
+import { useFollowedIds } from './useFederations';
 
 const MIN_QUERY_LENGTH = 2;
 
 /** Searches the local catalog. Matches inside documents join the results once their text has been read. */
 export function useSearch(query: string) {
   const { catalog, library, syncStatus } = useAppModel();
+  const followedIds = useFollowedIds();
   const localDocuments = useStore(library.localDocuments);
   const { lastSyncedAt } = useStore(syncStatus);
   const collectionStates = [
@@ -38,6 +40,7 @@ export function useSearch(query: string) {
       const sources = {
         catalog,
         foldedPagesById: pagesQuery.data ?? new Map(),
+        followedIds,
         today: getIstanbulDate(new Date()),
       };
       return { query, terms, ...(await searchCatalog(sources, terms, signal)) };

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { BUNDLED_FEDERATIONS } from '../../domain/bundledFederations';
 import type { Federation } from '../../domain/federation';
 import { compareTurkishText } from '../../domain/turkishText';
+import { moveMatchesFirst } from '../arrays';
 import { createSearchText, matchesAllTerms, parseQuery } from '../search/searchText';
 import type { ReadonlyStore } from '../storage/persistedStore';
 import type { LocalCatalog } from '../sync/localCatalog';
@@ -33,6 +34,5 @@ export function moveFederationsFirst(
   federations: readonly Federation[],
   firstIds: readonly string[],
 ): Federation[] {
-  const isFirst = ({ id }: Federation) => firstIds.includes(id);
-  return [...federations.filter(isFirst), ...federations.filter((federation) => !isFirst(federation))];
+  return moveMatchesFirst(federations, ({ id }) => firstIds.includes(id));
 }

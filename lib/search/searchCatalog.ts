@@ -2,6 +2,7 @@ import type { Announcement } from '../../domain/announcement';
 import type { LibraryDocument } from '../../domain/document';
 import type { FederationEvent } from '../../domain/event';
 import type { IsoDate } from '../../domain/primitives';
+import { moveMatchesFirst } from '../arrays';
 import { yieldToEventLoop } from '../async';
 import type { LocalCatalog } from '../sync/localCatalog';
 import type { LocalCollection } from '../sync/localCollection';
@@ -27,6 +28,8 @@ export interface SearchSources {
   catalog: LocalCatalog;
   /** The folded pages of each downloaded document, by document id. */
   foldedPagesById: ReadonlyMap<string, readonly string[]>;
+  /** Most federations have a document of the same name, so the followed ones come first. */
+  followedIds: readonly string[];
   today: IsoDate;
 }
 
@@ -61,7 +64,7 @@ async function searchCollection<Record extends { removedAt?: string }>(
 }
 
 async function searchDocuments(
-  { catalog, foldedPagesById }: SearchSources,
+  { catalog, foldedPagesById, followedIds }: SearchSources,
   terms: SearchTerm[],
   yieldIfDue: YieldIfDue,
 ): Promise<DocumentHit[]> {
@@ -81,7 +84,8 @@ async function searchDocuments(
     }
     await yieldIfDue();
   }
-  return [...titleHits, ...pageHits];
+  const isFollowed = ({ document }: DocumentHit) => followedIds.includes(document.federationId);
+  return [...moveMatchesFirst(titleHits, isFollowed), ...moveMatchesFirst(pageHits, isFollowed)];
 }
 
 /** `events` must be sorted by `startDate`. Returns the upcoming ones, then the past ones latest first. */

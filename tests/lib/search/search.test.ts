@@ -14,7 +14,10 @@ async function searchRecords(query, { pagesById = {}, ...recordsByCollection }) 
   for (const [name, records] of Object.entries(recordsByCollection))
     await catalog[name].storeRecords(records);
   const foldedPagesById = new Map(Object.entries(pagesById).map(([id, pages]) => [id, pages.map(foldWords)]));
-  return searchCatalog({ catalog, foldedPagesById, today: '2027-03-01' }, parseQuery(query));
+  return searchCatalog(
+    { catalog, foldedPagesById, followedIds: ['yuzme'], today: '2027-03-01' },
+    parseQuery(query),
+  );
 }
 
 test.each([
@@ -86,6 +89,14 @@ test('finds the page of a downloaded document that has the words missing from it
   expect((await searchRecords('hakem vize', { documents, pagesById })).documents).toMatchObject([
     { pageNumber: 2 },
   ]);
+});
+
+test('puts the documents of followed federations first', async () => {
+  const documents = ['boks', 'yuzme'].map((federationId) =>
+    buildDocument({ id: federationId, federationId }),
+  );
+
+  expect((await searchRecords('hakem', { documents })).documents[0].document.id).toBe('yuzme');
 });
 
 test('marks whole matching words in the original spelling', () => {
