@@ -52,6 +52,8 @@ const COMPONENT_NAME_PATTERN =
 const ATTACHMENT_HEADING_PATTERN =
   /^((duyuru |haber )?ekler|(ekli|ek|ilgili) (dosya|belge|dokuman)|dosyalar|attachments)/;
 
+export const MIN_MENU_LINK_COUNT = 4;
+
 const NARROW_COLUMN_PATTERN = /\bcol-((sm|md|lg|xl|span)-)?[2-4]\b/;
 const WIDE_COLUMN_PATTERN = /\bcol-((sm|md|lg|xl|span)-)?(8|9|10)\b/;
 
@@ -66,11 +68,19 @@ function isSideColumn(element: Element, names: string): boolean {
   return row !== undefined && hasWideColumn(row) && getTextStatistics(element).pageLinkCount > 1;
 }
 
+/** A site's header links at least to the home page, and has a menu when it stands within `<main>`. */
+function isSiteHeader(element: Element): boolean {
+  if (getParentElement(element)?.name === 'body') return true;
+  const isWithinMain = findClosest(element, ({ name }) => name === 'main') !== undefined;
+  return getTextStatistics(element).pageLinkCount >= (isWithinMain ? MIN_MENU_LINK_COUNT : 1);
+}
+
 function isSiteHeaderOrFooter(element: Element, names: string): boolean {
-  const isHeaderOrFooter =
-    element.name === 'header' || element.name === 'footer' || /header|footer/.test(names);
-  if (!isHeaderOrFooter || COMPONENT_NAME_PATTERN.test(names)) return false;
-  return !findClosest(element, ({ name }) => name === 'article');
+  const isHeader = element.name === 'header' || names.includes('header');
+  const isFooter = element.name === 'footer' || names.includes('footer');
+  if (!(isHeader || isFooter) || COMPONENT_NAME_PATTERN.test(names)) return false;
+  if (findClosest(element, ({ name }) => name === 'article')) return false;
+  return isFooter || isSiteHeader(element);
 }
 
 /** Themes put names such as `right-sidebar` or `header-fixed` on an element that wraps the content too. */

@@ -1,5 +1,5 @@
 import { isTag, type AnyNode, type Element } from 'domhandler';
-import { getRegion } from '../../html/boilerplate';
+import { getRegion, MIN_MENU_LINK_COUNT } from '../../html/boilerplate';
 import { isNonContent } from '../../html/contentFilter';
 import { readContentLines } from '../../html/contentLines';
 import { findClosest, getElementNames, getParentElement, listElements, listSiblings } from '../../html/dom';
@@ -12,7 +12,6 @@ import { findHighestScoring } from './collections';
 /** This many short lines are a list or a table, and not a byline. */
 const MIN_BODY_LINE_COUNT = 5;
 const MAX_BANNER_TEXT_LENGTH = 200;
-const MIN_SITE_MENU_LINK_COUNT = 4;
 
 const BODY_NAME_PATTERN =
   /\b(entry|post|article|news|blog|haber|duyuru|detail|details|detay)-*(content|body|text|icerik|metin|metni)\b/;
@@ -61,7 +60,7 @@ function findBodyElement(nodes: AnyNode[]): Element | undefined {
 /** True when the container also holds the site's menu, so that its other children are page sections. */
 function isPageLevel({ container, precedingNodes }: Level): boolean {
   const linkCounts = precedingNodes.filter(isTag).map((element) => getTextStatistics(element).pageLinkCount);
-  return container.name === 'body' || linkCounts.some((count) => count >= MIN_SITE_MENU_LINK_COUNT);
+  return container.name === 'body' || linkCounts.some((count) => count >= MIN_MENU_LINK_COUNT);
 }
 
 /** A page banner holds the title together with a slogan, a date or the breadcrumbs, and never the body. */

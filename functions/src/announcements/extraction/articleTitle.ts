@@ -23,6 +23,7 @@ const MAX_UNMARKED_TITLE_LENGTH = 300;
 const MIN_LISTING_SIMILARITY = 0.7;
 const MIN_DISPLAYED_TITLE_SCORE = 1;
 const MIN_PARAGRAPH_LENGTH = 120;
+const MAX_SECTION_NAME_WORD_COUNT = 3;
 
 const SUBJECT_LABEL_PATTERN = /^konu\s?:\s?/i;
 const BODY_TEXT_PATTERN = /[.,:;]$|^(konu|say[ıI]|tar[iİ]h|yer|saat) ?:/i;
@@ -45,9 +46,18 @@ function canBeTitle(field: TextField, listingTitle: string | undefined): boolean
   return text === listingTitle || !(BODY_TEXT_PATTERN.test(text) || isDateText(text) || isNoiseText(text));
 }
 
+/** True for a short heading that a longer one follows: "Antrenör Duyuruları" above the item's own title. */
+function isSectionName(field: TextField, nextField: TextField | undefined): boolean {
+  if (!nextField || !isMarkedAsTitle(nextField) || nextField.text.endsWith('.')) return false;
+  return (
+    field.text.split(' ').length <= MAX_SECTION_NAME_WORD_COUNT && nextField.text.length > field.text.length
+  );
+}
+
 function listDisplayedCandidates(fields: TextField[], listingTitle: string | undefined): TitleCandidate[] {
   const isContent = (field: TextField) => !field.link && !isOutsideContent(field);
-  const firstField = fields.find(isContent);
+  const contentFields = fields.filter(isContent);
+  const nextFields = new Map(contentFields.map((field, index) => [field, contentFields[index + 1]]));
   const paragraphIndex = fields.findIndex(
     (field) => field.text.length >= MIN_PARAGRAPH_LENGTH && isContent(field),
   );
@@ -55,7 +65,12 @@ function listDisplayedCandidates(fields: TextField[], listingTitle: string | und
     const followsParagraph = paragraphIndex >= 0 && index > paragraphIndex;
     const isWithinBody = followsParagraph && !isMarkedAsTitle(field) && field.text !== listingTitle;
     if (isWithinBody || !canBeTitle(field, listingTitle)) return [];
-    return { ...field, isFirstText: field === firstField, followsParagraph };
+    return {
+      ...field,
+      followsParagraph,
+      isFirstText: field === contentFields[0],
+      isSectionName: isSectionName(field, nextFields.get(field)),
+    };
   });
 }
 

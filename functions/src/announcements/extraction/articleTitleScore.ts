@@ -31,6 +31,7 @@ const TITLE_WEIGHTS = {
   isSingleWord: -2,
   isLinkToOtherPage: -3,
   isOutsideContent: -3,
+  isSectionName: -4,
   isTruncated: -4,
   isSiteName: -6,
   isGenericLabel: -8,
@@ -50,6 +51,7 @@ export interface TitleContext {
 export type TitleCandidate = Partial<TextField> & {
   text: string;
   isFirstText?: boolean;
+  isSectionName?: boolean;
   followsParagraph?: boolean;
 };
 
@@ -107,6 +109,7 @@ export function createTitleScorer({
       isSingleWord: words.length <= 1,
       isLinkToOtherPage: linkUrl !== undefined && getUrlStem(linkUrl) !== getUrlStem(url),
       isOutsideContent: isOutsideContent(candidate),
+      isSectionName: candidate.isSectionName === true,
       isTruncated: isTruncated(candidate.text),
       isSiteName: textKey === siteNameKey || ORGANIZATION_NAME_PATTERN.test(textKey),
       isGenericLabel: isGenericLabel(textKey),

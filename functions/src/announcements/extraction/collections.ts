@@ -1,3 +1,5 @@
+import { groupBy } from '../../groupBy';
+
 /** Returns the first of `values` with the highest score, unless that score is below `minScore`. */
 export function findHighestScoring<Value>(
   values: Iterable<Value>,
@@ -39,14 +41,7 @@ export function removeDuplicates<Value>(values: Value[], getKey: (value: Value) 
 }
 
 export function groupByKey<Value>(values: Value[], getKey: (value: Value) => unknown): Value[][] {
-  const groups = new Map<unknown, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key) ?? [];
-    groups.set(key, group);
-    group.push(value);
-  }
-  return [...groups.values()];
+  return [...groupBy(values, getKey).values()];
 }
 
 /** Returns the values that occur in at least `minListCount` of `lists`. */

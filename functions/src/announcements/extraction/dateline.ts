@@ -14,7 +14,9 @@ const PUBLICATION_VERB_PATTERN =
   /^ ?(tarihinde|'?[dt][ae]) (yayi[mn]lan|eklen|olusturul|gonderil|paylasil)(di|mistir)\W*$/;
 
 /** What may stand before and after an unlabelled date: nothing, or other metadata behind a separator. */
-const NEUTRAL_PREFIX_PATTERN = new RegExp(`(^|[|•·/]|\\btarih|\\bdate)\\W*(${WEEKDAY_SOURCE}\\W*)?$`);
+const NEUTRAL_PREFIX_PATTERN = new RegExp(
+  `(^|[|•·/]|\\btarih|\\bdate|^(yazar|yazan|ekleyen|by)\\b.* -)\\W*(${WEEKDAY_SOURCE}\\W*)?$`,
+);
 const NEUTRAL_SUFFIX_PATTERN = /^\W*($|[|•·/]|(\d[\d.]* (kez )?)?(okun|goruntulen)|yazar|ekleyen|kategori)/;
 const OTHER_DATE_LABEL_PATTERN =
   /([:;]|\btarihi|\btarihleri|\bguncelle\w+|\bbasvuru|\bbaslangic|\bbitis|\bupdated)$/;
@@ -24,7 +26,7 @@ const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
 const DAY_PATTERN = /^(0?[1-9]|[12]\d|3[01])\.?$/;
 const YEAR_PATTERN = /^20\d\d$/;
 const BADGE_MONTH_PATTERN = new RegExp(
-  `^(?:(?<day>\\d{1,2}) ?)?(?<month>${MONTH_SOURCE})[ .,']{0,2}(?<year>20\\d\\d)?$`,
+  `^(?:(?<day>\\d{1,2}) ?)?(?<month>${MONTH_SOURCE})[ .,']{0,2}(?:(?<year>20\\d\\d)|(?<trailingNumber>\\d{1,2}))?$`,
 );
 const NUMERIC_BADGE_PATTERN = /^\d\d[ ./]\d\d[ ./]20\d\d$/;
 
@@ -70,8 +72,12 @@ function joinBadge(foldedTexts: string[], index: number): string | undefined {
 
   const parts = BADGE_MONTH_PATTERN.exec(current)?.groups;
   if (!parts) return undefined;
-  const day = parts.day ?? [previous, next].find((text) => DAY_PATTERN.test(text));
-  const year = parts.year ?? [next, afterNext, previous].find((text) => YEAR_PATTERN.test(text));
+  // The number in "Mar 27" is the day, unless the badge has another day.
+  const separateDay = parts.day ?? [previous, next].find((text) => DAY_PATTERN.test(text));
+  const day = separateDay ?? parts.trailingNumber;
+  const shortYear =
+    separateDay && parts.trailingNumber?.length === 2 ? `20${parts.trailingNumber}` : undefined;
+  const year = parts.year ?? shortYear ?? [next, afterNext, previous].find((text) => YEAR_PATTERN.test(text));
   return day && `${parseInt(day)} ${parts.month} ${year ?? ''}`.trim();
 }
 

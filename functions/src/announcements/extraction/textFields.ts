@@ -3,9 +3,10 @@ import { isAssistiveText } from '../../html/contentFilter';
 import { getElementNames, isHeading, type ElementPredicate } from '../../html/dom';
 import { BLOCK_TAGS, getInlineText, NON_TEXT_TAGS } from '../../html/text';
 import { getTextStatistics } from '../../html/textStatistics';
+import { foldAligned } from '../../text/alignedFolding';
 import { isDateText } from './dateline';
 
-const MAX_DATE_BADGE_LENGTH = 60;
+const MAX_BADGE_LENGTH = 60;
 
 export type FieldRole = 'title' | 'excerpt' | 'metadata';
 
@@ -39,6 +40,7 @@ const ROLE_PATTERNS: [FieldRole, RegExp][] = [
 const FORMATTING_TAGS = new Set(['b', 'strong', 'i', 'em', 'u', 'font', 'span']);
 const BOLD_TAGS = new Set(['b', 'strong', 'summary', 'dt']);
 const BOLD_NAME_PATTERN = /bold|\bh[1-6]\b/;
+const STATUS_BADGE_PATTERN = /^\W*(yeni|new|onemli|guncel|sabit)\W*$/;
 const WORD_PATTERN = /[\p{L}\d]/u;
 
 function getOwnRole(element: Element, names = getElementNames(element)): FieldRole | undefined {
@@ -72,10 +74,17 @@ function isSeparateField(element: Element): boolean {
     return true;
   }
   // Bold text is emphasis within a title: "<b>29 Ekim</b> Cumhuriyet Kupası".
-  if (BOLD_TAGS.has(element.name)) return false;
-  return (
-    getTextStatistics(element).plainTextLength <= MAX_DATE_BADGE_LENGTH && isDateText(getInlineText(element))
-  );
+  if (BOLD_TAGS.has(element.name) || getTextStatistics(element).plainTextLength > MAX_BADGE_LENGTH)
+    return false;
+  const text = getInlineText(element);
+  const isStyled = element.name !== 'span' || element.attribs.class !== undefined;
+  return isDateText(text) || (isStyled && STATUS_BADGE_PATTERN.test(foldAligned(text)));
+}
+
+/** Text that is pasted from a word processor is split into styled spans, even within a word. */
+function isPastedText(element: Element): boolean {
+  const { style, class: className, id } = element.attribs;
+  return element.name === 'span' && style !== undefined && !className && !id && !isSeparateField(element);
 }
 
 /** Splits `nodes` into runs of consecutive nodes. Each separator is a run of its own. */
@@ -108,7 +117,8 @@ export function readTextFields(
       isText(node) ? /\S/.test(node.data) : isTag(node) && node.children.length > 0,
     );
     // Elements without text between them are separate fields, except in a heading.
-    const isOneField = phrase.some(hasWords) || (context.heading && elements.length > 1);
+    const isOneField =
+      phrase.some(hasWords) || (elements.length > 1 && (context.heading ?? elements.every(isPastedText)));
     const text = isOneField && getInlineText(phrase, isAssistiveText);
     if (text && lastNode) fields.push({ ...context, text, lastNode });
     else elements.forEach((element) => visitElement(element, context));

@@ -36,6 +36,13 @@ export const ARTICLE_LAYOUTS: Record<string, (seed: number) => string> = {
   'a page whose first heading names the section': (seed) =>
     renderPage(`<h1>Duyuru Detayı</h1><div><div><b>18</b><b>Mar</b><b>2027</b></div><h3>${TITLE}</h3>${BODY}
       <p>Bu haber ${seed} kez okunmuştur.</p><h3>Diğer Duyurular</h3>${renderOtherCards(seed)}</div>`),
+  'a page with a section name above the title': (seed) =>
+    renderPage(`<div class="page-title"><h1>Antrenör Duyuruları</h1></div>
+      <div><h3>${TITLE}</h3><p>Yazar admin - 18 Mart 2027</p>${BODY}<p>${seed} Yorum</p></div>`),
+  'a page with a header of its own': (seed) =>
+    renderPage(
+      `<main><header><h1>${TITLE}</h1><time>18 Mart 2027</time> <span>${seed}</span></header><section>${BODY}</section></main>`,
+    ),
   'a page with a donation dialog': (seed) =>
     renderPage(`<div class="modal"><h2>Sporcularımıza destek olun</h2><p>${FOOTER_TEXT.repeat(3)} ${seed} kişi bağış yaptı.</p></div>
       <div><h2>${TITLE}</h2><span>${seed} saat önce</span>${BODY}<div>Yayın Tarihi: 18.03.2027</div></div>`),

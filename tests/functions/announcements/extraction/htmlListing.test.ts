@@ -61,6 +61,18 @@ describe('layouts', () => {
     ).toEqual(TITLES.slice(0, 1));
   });
 
+  test('reads a table whose rows link only to a file', () => {
+    const rows = renderRows(
+      (row) =>
+        `<tr><td>${row.title}</td><td>${row.excerpt}</td><td><a href="${row.path}.pdf">İndir</a></td></tr>`,
+    );
+
+    expect(extractItems(`<table>${rows}</table>`)[0]).toEqual({
+      title: TITLES[0],
+      sourceUrl: `${ORIGIN}/icerik/90.pdf`,
+    });
+  });
+
   test('adds the newest items from a featured block above the list', () => {
     const featuredBlock = renderRows(
       (row) =>
@@ -152,6 +164,8 @@ describe('item fields', () => {
     ['Pazartesi, 13 Temmuz 2026 14:30', '2026-07-13T11:30:00.000Z'],
     ['15 NİSAN 2027', '2027-04-14T21:00:00.000Z'],
     ['<b>Kas</b><b>25</b><b>2026</b>', '2026-11-24T21:00:00.000Z'],
+    ['<b>25</b><b>Kas’25</b>', '2025-11-24T21:00:00.000Z'],
+    ['Kas 25', '2026-11-24T21:00:00.000Z'],
     ['<b>25</b><b>11.2026</b>', '2026-11-24T21:00:00.000Z'],
     ['<time datetime="2027-03-17T10:15:00+03:00">3 gün önce</time>', '2027-03-17T07:15:00.000Z'],
     ['<time datetime="2027-01-17T10:15:00+03:00">2 ay önce</time>', '2027-01-17T07:15:00.000Z'],

@@ -149,6 +149,24 @@ export const DATED_LAYOUTS = {
     (row) =>
       `<div class="news"><h4 class="title">${row.date} | <a href="${row.path}">${row.title}</a></h4></div>`,
   ),
+  'a department heading above a plain link': renderRows(
+    (row) =>
+      `<div><h3>${row.index % 2 ? 'Eğitim Dairesi' : 'Sicil Lisans Birimi'}</h3><a href="${row.path}">${row.title}</a><i>${row.date}</i></div>`,
+  ),
+  'status badges within the link': renderRows(
+    (row) =>
+      `<p><a href="${row.path}"><span class="label">Önemli</span> ${row.title} <sup>YENİ</sup></a> ${row.date}</p>`,
+  ),
+  'titles pasted from a word processor': renderRows(
+    (row) =>
+      `<p><a href="${row.path}"><span style="color:red">${row.title.slice(0, 4)}</span><span style="color:red">${row.title.slice(4)}</span></a> (${row.date})</p>`,
+  ),
+  'a title within an element that is named after the date': renderRows(
+    (row) =>
+      `<div><div class="date-title"><span>${row.date}</span><a href="${row.path}">${row.title}</a></div><p>${row.excerpt}</p></div>`,
+  ),
+  'two columns with different class names': `<div class="left">${renderRows(renderCard, ROWS.slice(0, 3))}</div>
+    <div class="right">${renderRows(renderCard, ROWS.slice(3))}</div>`,
   'a definition list': `<dl>${renderRows((row) => `<dt>${row.date}</dt><dd><a href="${row.path}">${row.title}</a></dd>`)}</dl>`,
   'links between line breaks': `<div>${renderRows((row) => `${row.date} - <a href="${row.path}">${row.title}</a><br>`)}</div>`,
   'headings without a wrapper': `<div>${renderRows(

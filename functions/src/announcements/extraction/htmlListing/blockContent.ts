@@ -77,3 +77,7 @@ export function readBlockContent(block: ItemBlock, baseUrl: string): BlockConten
 export function listBodyFields({ fields }: BlockContent, titleField: BlockField | undefined): BlockField[] {
   return fields.filter((field) => field !== titleField && field.text.length >= MIN_BODY_TEXT_LENGTH);
 }
+
+export function isEmphasized({ heading, link, role, isBold }: BlockField): boolean {
+  return heading !== undefined || link !== undefined || role === 'title' || isBold === true;
+}

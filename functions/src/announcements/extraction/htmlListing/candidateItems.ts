@@ -1,7 +1,13 @@
 import { normalizeWhitespace } from '../../../html/text';
-import { findCommonValues, removeDuplicates } from '../collections';
+import { countOccurrences, removeDuplicates } from '../collections';
 import { completeTitle, getTextKey, isGenericLabel } from '../titleText';
-import { listBodyFields, readBlockContent, type BlockContent, type BlockField } from './blockContent';
+import {
+  isEmphasized,
+  listBodyFields,
+  readBlockContent,
+  type BlockContent,
+  type BlockField,
+} from './blockContent';
 import { getSignature, type ItemBlock } from './itemBlocks';
 import { findItemDateText } from './itemDate';
 import { findItemUrls } from './itemLink';
@@ -9,7 +15,6 @@ import { findTitleFields } from './itemTitle';
 import { separateTitleDates } from './titleDates';
 
 const MIN_NESTED_LIST_LENGTH = 4;
-/** Up to this many blocks can be the columns or sections of a page. */
 const MAX_PAGE_SECTION_COUNT = 4;
 const BULLET_PATTERN = /^[»›>•·►▶→*–-]+ ?(?!\d+ ?kg)/i;
 
@@ -22,10 +27,6 @@ export interface CandidateItem {
   url?: string;
   dateText?: string;
   hasBodyText: boolean;
-}
-
-function isEmphasized({ heading, link, role, isBold }: BlockField): boolean {
-  return heading !== undefined || link !== undefined || role === 'title' || isBold === true;
 }
 
 /** True when the title is one of several equal links, which makes the block a list and not an item. */
@@ -56,21 +57,27 @@ function createItem(
   };
 }
 
-function getMarkupKey({ block, titleField }: CandidateItem): string {
+export function getMarkupKey({ block, titleField }: CandidateItem): string {
   return `${getSignature(block.element)} ${titleField?.path}`;
 }
 
 /** An undated row with other markup than the items is a table header, a menu or another part of the page. */
 function removeOutliers(items: CandidateItem[]): CandidateItem[] {
   const datedItems = items.filter(({ dateText }) => dateText);
-  const itemKeys =
-    datedItems.length > items.length / 2
-      ? new Set(datedItems.map(getMarkupKey))
-      : findCommonValues(
-          items.map((item) => [getMarkupKey(item)]),
-          2,
-        );
-  return items.filter((item) => item.dateText ?? itemKeys.has(getMarkupKey(item)));
+  if (datedItems.length > items.length / 2) {
+    const markupKeys = new Set(datedItems.map(getMarkupKey));
+    return items.filter((item) => markupKeys.has(getMarkupKey(item)));
+  }
+  const pathCounts = countOccurrences(items.map(({ titleField }) => titleField?.path));
+  return items.filter(({ dateText, titleField }) => dateText ?? pathCounts.get(titleField?.path) !== 1);
+}
+
+/** The few columns or sections of a page repeat too, but they hold lists or differ from each other. */
+function arePageSections(items: CandidateItem[]): boolean {
+  if (items.length > MAX_PAGE_SECTION_COUNT) return false;
+  const signatures = new Set(items.map(({ block }) => getSignature(block.element)));
+  const hasDistinctMarkup = items.length > 1 && signatures.size === items.length;
+  return hasDistinctMarkup || items.some(holdsList);
 }
 
 /** Reads `itemBlocks` as the items of one list. A block without a title yields no item. */
@@ -79,6 +86,6 @@ export function readCandidateItems(itemBlocks: ItemBlock[], baseUrl: string): Ca
   const titleFields = findTitleFields(blocks);
   const urls = findItemUrls(blocks, titleFields);
   const items = blocks.flatMap((block, index) => createItem(block, titleFields[index], urls[index]) ?? []);
-  if (items.length <= MAX_PAGE_SECTION_COUNT && items.some(holdsList)) return [];
+  if (arePageSections(items)) return [];
   return separateTitleDates(removeDuplicates(removeOutliers(items), (item) => item.url ?? item));
 }

@@ -11,10 +11,10 @@ import { assertWithinItemLimit } from '../errors';
 import { createInlineItemUrl } from '../inlineItemUrl';
 import { parseFirstTime } from '../publicationTime';
 import { readCandidateItems, type CandidateItem } from './candidateItems';
-import { findFeaturedItems } from './featuredItems';
 import { readInlineContent } from './inlineContent';
 import { findRepeatedGroups, getBlockRegion, listExtendedBlocks } from './itemBlocks';
 import { scoreList } from './listScore';
+import { findContinuationItems, findFeaturedItems } from './unlistedItems';
 
 /** Reads `group` as it is and, when its items lack a date or a link, also with the nodes between them. */
 function readCandidateLists(group: Element[], baseUrl: string): CandidateItem[][] {
@@ -64,8 +64,13 @@ function findItems({ url, baseUrl, elements }: ListingPage, now: Date): Candidat
   const [listItems = [], ...otherLists] = findLists(rootElements, url, baseUrl);
   const listStartIndex = elements.findIndex((element) => element === listItems[0]?.block.element);
   const precedingElements = new Set(elements.slice(0, listStartIndex));
-  const precedingItems = otherLists.flat().filter(({ block }) => precedingElements.has(block.element));
-  return [...findFeaturedItems(listItems, precedingItems, now), ...listItems];
+  const otherItems = otherLists.flat();
+  const precedingItems = otherItems.filter(({ block }) => precedingElements.has(block.element));
+  return [
+    ...findFeaturedItems(listItems, precedingItems, now),
+    ...listItems,
+    ...findContinuationItems(listItems, otherItems),
+  ];
 }
 
 function createListingItem(item: CandidateItem, page: ListingPage, now: Date): ListingItem {

@@ -2,7 +2,13 @@ import { findClosest } from '../../../html/dom';
 import { getLinkedFileFormat } from '../../../html/fileLinks';
 import { findCommonValues } from '../collections';
 import { isActionLabel, isTruncated } from '../titleText';
-import { listBodyFields, type BlockContent, type BlockField, type BlockLink } from './blockContent';
+import {
+  isEmphasized,
+  listBodyFields,
+  type BlockContent,
+  type BlockField,
+  type BlockLink,
+} from './blockContent';
 
 /** A template links every item, whereas editors add a link to only some of them. */
 const MIN_LINKED_BLOCK_SHARE = 0.6;
@@ -29,7 +35,8 @@ function findDetailLink(
   const hasWholeBody = listBodyFields(block, titleField).some(
     ({ text, link }) => !link && !isTruncated(text),
   );
-  return pageLink ?? (hasWholeBody ? undefined : links[0]);
+  const isInlineItem = hasWholeBody && titleField !== undefined && isEmphasized(titleField);
+  return pageLink ?? (isInlineItem ? undefined : links[0]);
 }
 
 /**

@@ -6,6 +6,7 @@ import { getSlugWords, getTextKey, isActionLabel, isGenericLabel, measureSimilar
 import type { BlockContent, BlockField } from './blockContent';
 
 const MAX_TYPICAL_TITLE_LENGTH = 200;
+const MIN_SENTENCE_LENGTH = 60;
 const COUNTER_PATTERN = /^[\d ]+(yorum|comments?|okunma|goruntulenme|views?|[km]b)$/;
 
 const TITLE_WEIGHTS = {
@@ -23,8 +24,10 @@ const TITLE_WEIGHTS = {
   isSibling: -2,
   isSingleWord: -2,
   hasExcerptRole: -2,
+  isSentence: -2,
+  hasMetadataRole: -3,
+  /** A text that several items share is a category or a department. */
   isRepeatedInList: -3,
-  hasMetadataRole: -4,
   isGenericLabel: -5,
 };
 
@@ -62,6 +65,7 @@ function chooseTitleField(
       isLong: field.text.length > MAX_TYPICAL_TITLE_LENGTH,
       isSibling: field.isSibling,
       isSingleWord: !field.textKey.includes(' '),
+      isSentence: field.text.length >= MIN_SENTENCE_LENGTH && /[^.]\.$/.test(field.text),
       hasExcerptRole: field.role === 'excerpt',
       isRepeatedInList: repeatedTextKeys.has(field.textKey),
       hasMetadataRole: field.role === 'metadata',
@@ -81,10 +85,9 @@ function getPosition(field: BlockField, candidates: BlockField[]): string {
 export function findTitleFields(blocks: BlockContent[]): (BlockField | undefined)[] {
   const majorityCount = Math.floor(blocks.length / 2) + 1;
   const candidateLists = blocks.map(({ fields }) => fields.filter(canBeTitle));
-  // A text that most items share is a category or a department.
   const repeatedTextKeys = findCommonValues(
     candidateLists.map((fields) => fields.map(({ textKey }) => textKey)),
-    Math.max(2, majorityCount),
+    2,
   );
   const choices = blocks.map((block, index) => {
     const candidates = candidateLists[index] ?? [];

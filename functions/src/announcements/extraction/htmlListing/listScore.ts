@@ -41,14 +41,14 @@ function countMostCommon(values: string[]): number {
   return [...countOccurrences(values).values()].reduce((maxCount, count) => Math.max(maxCount, count), 0);
 }
 
-/** Links to sponsors and other institutions each have a host of their own. */
-function getSameHostShare(items: CandidateItem[]): number {
+/** Links to sponsors and other institutions each have a host of their own. Returns 0 to 1. */
+function measureHostUniformity(items: CandidateItem[]): number {
   const hosts = items.flatMap(({ url, dateText }) => (url && !dateText ? new URL(url).hostname : []));
-  return 1 - Math.max(new Set(hosts).size - 1, 0) / items.length;
+  return Math.sqrt(1 - Math.max(new Set(hosts).size - 1, 0) / items.length);
 }
 
 /** One template gives its items the same markup, whereas the sections of a page differ. Returns 0 to 1. */
-function measureUniformity(items: CandidateItem[]): number {
+function measureMarkupUniformity(items: CandidateItem[]): number {
   if (items.length === 1) return 1;
   const markupKeys = items.map(({ titleField }) => [titleField?.heading?.name, titleField?.role].join());
   return Math.sqrt((countMostCommon(markupKeys) - 1) / (items.length - 1));
@@ -76,7 +76,8 @@ export function scoreList(items: CandidateItem[], pageUrl: string): number {
   if (!firstItem) return 0;
   const { factor, minMeanScore, maxCountedItems } = REGION_RULES[getBlockRegion(firstItem.block.element)];
   const totalScore = items.reduce((sum, item) => sum + scoreItem(item), 0);
-  const meanScore = (totalScore / items.length) * getSameHostShare(items) * measureUniformity(items);
+  const meanScore =
+    (totalScore / items.length) * measureHostUniformity(items) * measureMarkupUniformity(items);
   const isSingleItem = items.length === 1;
   if (meanScore < minMeanScore || (isSingleItem && !isTeaser(firstItem))) return 0;
 
