@@ -60,6 +60,11 @@ async function crawlAndCommit(entry: RegistryEntry, context: JobContext, endTime
     return crawlAndCommit(entry, context, endTime);
   }
 
+  // An item with an invalid document is rebuilt from its source. Followers have already heard about it.
+  for (const id of items.invalidIds) {
+    context.logger.error('Stored item is invalid', { federationId, id });
+    result.pushableIds.delete(id);
+  }
   const pushes = planPushes(changes, result.pushableIds, entry.federation, run.now);
   await commitItems(run, pushes, [{ path: getCrawlStatePath(federationId), data: result.nextState }]);
   context.logger.info('Announcements crawled', {

@@ -80,29 +80,32 @@ test('an item that returns loses removedAt, without a push', async () => {
   expect(getPushBodies()).toEqual([]);
 });
 
-describe('when most items answer 404 at once', () => {
-  async function setUpBrokenPages() {
-    const setup = await setUpCrawledSite();
-    const isBroken = (path: string) => path.startsWith('/duyuru/') && path !== setup.post.path;
-    setup.site.intercept = ({ pathname }) => (isBroken(pathname) ? 404 : undefined);
-    await setup.runCrawl({ afterHours: 24 });
-    return setup;
-  }
+describe.each(['html', 'wordpress'] as const)(
+  'when most items of a %s source answer 404 at once',
+  (format) => {
+    async function setUpBrokenPages() {
+      const setup = await setUpCrawledSite({ formats: [format], postCount: 9 });
+      const isBroken = (path: string) => path.startsWith('/duyuru/') && path !== setup.post.path;
+      setup.site.intercept = ({ pathname }) => (isBroken(pathname) ? 404 : undefined);
+      await setup.runCrawl({ afterHours: 24 });
+      return setup;
+    }
 
-  test('nothing is removed', async () => {
-    const { runCrawl, getRemovedTitles } = await setUpBrokenPages();
+    test('nothing is removed', async () => {
+      const { runCrawl, getRemovedTitles } = await setUpBrokenPages();
 
-    for (const afterHours of [1, 1, 24]) await runCrawl({ afterHours });
+      for (const afterHours of [1, 1, 24]) await runCrawl({ afterHours });
 
-    expect(getRemovedTitles()).toEqual([]);
-  });
+      expect(getRemovedTitles()).toEqual([]);
+    });
 
-  test('the federation is failing until the pages return', async () => {
-    const { site, runCrawl } = await setUpBrokenPages();
-    expect(await runCrawl()).toBe('failing');
+    test('the federation is failing until the pages return', async () => {
+      const { site, runCrawl } = await setUpBrokenPages();
+      expect(await runCrawl()).toBe('failing');
 
-    site.intercept = undefined;
+      site.intercept = undefined;
 
-    expect(await runCrawl()).toBe('ok');
-  });
-});
+      expect(await runCrawl()).toBe('ok');
+    });
+  },
+);

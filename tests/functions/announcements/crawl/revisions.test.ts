@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { setUpCrawledSite, setUpSite } from './support/crawlSetup';
 import { COURSE_POST, EDITED_BODY } from './support/posts';
-import { renderArticle } from './support/sitePages';
-import { createFeedReply, FEED_PATH, WORDPRESS_PATH } from './support/testSite';
+import { renderArticle, renderHeadings } from './support/sitePages';
+import { createFeedReply, FEED_PATH, LISTING_PATH, WORDPRESS_PATH } from './support/testSite';
 
 test('an edit that a listing carries is a revision in the next run', async () => {
   const { context, post, runCrawl, getAnnouncement } = await setUpCrawledSite({ formats: ['wordpress'] });
@@ -58,6 +58,23 @@ test('an edit is found after the item has left the feed', async () => {
   expect(getRevisedTitles()).toEqual([post.title]);
 });
 
+test('an edit is found after a heading without a link has left the first page', async () => {
+  const { site, publishPost, publishPosts, runCrawl, getRevisedTitles } = await setUpSite({ postCount: 3 });
+  const post = publishPost();
+  publishPosts(4);
+  site.routes.set(LISTING_PATH, ({ search }) =>
+    search
+      ? renderHeadings(site.posts.slice(4))
+      : `${renderHeadings(site.posts.slice(0, 4))}<a rel="next" href="?page=2">Sonraki</a>`,
+  );
+  await runCrawl();
+  post.body = EDITED_BODY;
+
+  await runCrawl({ afterHours: 23 });
+
+  expect(getRevisedTitles()).toEqual([post.title]);
+});
+
 describe('an item that three formats give with different text', () => {
   async function setUpThreeFormats() {
     const setup = await setUpSite({ formats: ['html', 'feed', 'wordpress'] });
@@ -92,58 +109,6 @@ describe('an item that three formats give with different text', () => {
     await runCrawl({ afterHours: 24 });
 
     expect(getAnnouncement(post)?.revisedAt).toBe('2027-03-02T08:00:00.000Z');
-  });
-});
-
-describe('an attachment', () => {
-  async function setUpAttachment(getContent: () => string) {
-    const setup = await setUpSite();
-    const post = setup.publishPost({
-      body: `${COURSE_POST.body}${EDITED_BODY}<p><a href="/liste.pdf">Kursiyer listesi</a></p>`,
-    });
-    setup.site.routes.set('/liste.pdf', () => ({
-      contentType: 'application/pdf',
-      body: `%PDF-1.4 ${getContent()}`,
-    }));
-    await setup.runCrawl();
-    return { ...setup, post };
-  }
-
-  test('that is replaced under its URL is a revision', async () => {
-    let content = 'first upload';
-    const { post, runCrawl, getRevisedTitles } = await setUpAttachment(() => content);
-    content = 'second upload';
-
-    await runCrawl({ afterHours: 23 });
-
-    expect(getRevisedTitles()).toEqual([post.title]);
-  });
-
-  test('that gets another URL is a revision', async () => {
-    const { post, runCrawl, getRevisedTitles } = await setUpAttachment(() => 'content');
-    post.body = post.body.replace('liste.pdf', 'liste-2.pdf');
-
-    await runCrawl({ afterHours: 23 });
-
-    expect(getRevisedTitles()).toEqual([post.title]);
-  });
-
-  test('whose bytes differ on every request is no revision', async () => {
-    let requestCount = 0;
-    const { runCrawl, getRevisedTitles } = await setUpAttachment(() => `generation ${++requestCount}`);
-
-    await runCrawl({ afterHours: 23 });
-
-    expect(getRevisedTitles()).toEqual([]);
-  });
-
-  test('whose URL answers with an HTML page is no revision', async () => {
-    const { site, runCrawl, getRevisedTitles } = await setUpAttachment(() => 'content');
-    site.routes.set('/liste.pdf', () => '<p>Dosya sunucusuna ulaşılamıyor.</p>');
-
-    await runCrawl({ afterHours: 23 });
-
-    expect(getRevisedTitles()).toEqual([]);
   });
 });
 

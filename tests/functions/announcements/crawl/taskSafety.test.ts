@@ -88,6 +88,20 @@ test('an invalid state document changes no announcement', async () => {
   expect(getAnnouncements()).toEqual(expectedAnnouncements);
 });
 
+test('an item with an invalid document is rebuilt without a push', async () => {
+  const { context, post, runCrawl, getAnnouncement, getPushBodies } = await setUpCrawledSite({
+    formats: ['feed'],
+  });
+  const path = `crawlState/ornek/announcementItems/${getAnnouncement(post)?.id}`;
+  await context.store.commitChanges({ writes: [{ path, data: { body: 0 } }] });
+  post.body = COURSE_POST.body;
+
+  await runCrawl();
+
+  expect(getAnnouncement(post)?.deadline).toBe('2027-04-20');
+  expect(getPushBodies()).toEqual([]);
+});
+
 test('an unchanged run reads and writes only the state document', async () => {
   const { context, entry } = await setUpCrawledSite({ formats: ['wordpress', 'feed', 'html'] });
   Object.assign(context.store.counters, { readCount: 0, writeCount: 0, catalogWriteCount: 0 });

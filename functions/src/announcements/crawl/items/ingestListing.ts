@@ -136,19 +136,21 @@ export async function ingestListing(
     ({ key, hash }) => !previousHashes.has(key) || previousHashes.get(key) !== hash,
   );
   const readings: Reading[] = [];
+  let comparedCount = listing.items.length - changedItems.length;
   for (const listedItem of changedItems) {
     if (run.isOutOfTime()) {
       result.isComplete = false;
       break;
     }
-    const item =
-      (await run.items.findByKey(listedItem.key)) ?? (await ingestUnknownUrl(listedItem, ingestion, run));
+    const knownItem = await run.items.findByKey(listedItem.key);
+    if (knownItem) comparedCount += 1;
+    const item = knownItem ?? (await ingestUnknownUrl(listedItem, ingestion, run));
     if (!item) continue;
     addSection(item, source.section);
     if (item.isMissing || item.isOrphaned) result.suspectKeys.push(listedItem.key);
     if (listedItem.article) readings.push({ item, route: previous.key, article: listedItem.article });
   }
-  const hasNewTemplate = isTemplateChange(readings, previous.entries.length - ingestion.vanishedKeys.length);
+  const hasNewTemplate = isTemplateChange(readings, comparedCount);
   for (const reading of readings) await applyReading(reading, hasNewTemplate, run);
   result.suspectKeys.push(...ingestion.vanishedKeys);
   return result;

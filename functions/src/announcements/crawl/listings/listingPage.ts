@@ -35,6 +35,11 @@ export function isDatedListing(items: readonly ListedItem[]): boolean {
   return items.filter(({ publishedAt }) => publishedAt).length > items.length / 2;
 }
 
+/** On a page whose dated list is empty, the extractor can find another group of links, such as a menu. */
+export function isOtherLinkGroup({ items }: ListingPage, knownKeys: ReadonlySet<string>): boolean {
+  return items.every(({ key, publishedAt }) => !publishedAt && !knownKeys.has(key));
+}
+
 function createListedItem({ sourceUrl, content, ...fields }: ListingItem, federationId: string): ListedItem {
   const article = content && sanitizeArticle({ ...fields, ...content });
   const hash = article && `${EXTRACTOR_VERSION}:${computeFingerprint(article)}`;

@@ -44,7 +44,7 @@ function getSuccessState(read: IngestedRead, now: Timestamp): SourceState {
       .map(({ key, hash }) => ({ key, hash })),
     validators: listing.validators,
     isDated: isDatedListing(listing.firstPageItems),
-    downloadedAt: now,
+    lastFullReadAt: listing.isFullRead ? now : previous.lastFullReadAt,
     lastSuccessAt: now,
     incompleteReadCount: 0,
   };

@@ -1,3 +1,4 @@
+import { isNotFoundError } from '../../../http/errors';
 import { captureError, isTransientError } from '../../../sources/errors';
 import { readItemPage } from '../content/itemPage';
 import type { CrawlRun } from '../CrawlRun';
@@ -44,7 +45,9 @@ export async function checkItem(item: StoredItem, isCarried: boolean, run: Crawl
   }
 
   const reading = isTransientError(page) ? undefined : await switchToLiveAlias(item, run);
-  if (reading || isCarried) return { item, isCarried, reading };
+  if (reading) return { item, isCarried, reading };
+  // The page of an item from an API is often an empty shell for scripts.
+  if (isCarried && !isNotFoundError(page)) return { item, isCarried };
   run.logger.info('Recheck failed', { federationId: run.federationId, url, error: String(page) });
   return { item, isCarried, error: page };
 }

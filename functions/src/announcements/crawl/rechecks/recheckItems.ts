@@ -54,25 +54,17 @@ function isPageTemplateChange(checks: readonly ItemCheck[]): boolean {
  */
 async function collectChecks(context: RecheckContext, run: CrawlRun): Promise<ItemCheck[]> {
   const checksById = new Map<string, ItemCheck>();
-  const requestedIds = new Set<string>();
-  const getOtherIds = () => run.state.schedule.map(({ id }) => id).filter((id) => !requestedIds.has(id));
+  const getOtherIds = () => run.state.schedule.map(({ id }) => id).filter((id) => !checksById.has(id));
 
-  async function checkItems(keys: string[], { skipsCarriedPages = false } = {}): Promise<ItemCheck[]> {
+  async function checkItems(keys: string[]): Promise<ItemCheck[]> {
     for (const item of await run.items.findByKeys(keys)) {
       if (run.isOutOfTime()) break;
-      const { id } = item.announcement;
-      const isCarried = isListedIn(item, context.carriedKeys);
-      // A carried item needs its page once, as the baseline for the time after it leaves the listing.
-      const isSkipped = skipsCarriedPages && isCarried && findBaseline(item, PAGE_ROUTE) !== undefined;
-      if (!isSkipped) requestedIds.add(id);
-      checksById.set(id, isSkipped ? { item, isCarried } : await checkItem(item, isCarried, run));
+      checksById.set(item.announcement.id, await checkItem(item, isListedIn(item, context.carriedKeys), run));
     }
     return [...checksById.values()];
   }
 
-  await checkItems(context.suspectKeys);
-  const dueIds = getDueIds(run).filter((id) => !requestedIds.has(id));
-  const dueChecks = await checkItems(dueIds, { skipsCarriedPages: true });
+  const dueChecks = await checkItems([...context.suspectKeys, ...getDueIds(run)]);
   const findingCount =
     dueChecks.filter(isNewlyMissing).length + getReadings(dueChecks).filter(differsFromBaseline).length;
   const controlCount = findingCount === 0 ? 0 : Math.max(MIN_CONTROL_COUNT, findingCount + 1);
@@ -85,7 +77,9 @@ async function collectChecks(context: RecheckContext, run: CrawlRun): Promise<It
 function applyMissingChecks(checks: readonly ItemCheck[], context: RecheckContext, { now }: CrawlRun) {
   const missingItems = checks.filter(isNewlyMissing).map(({ item }) => item);
   if (!isMassFailure(checks) && !context.hasMigrated) {
-    for (const item of context.areSourcesComplete ? missingItems : []) {
+    const isRemovable = (item: StoredItem) =>
+      context.areSourcesComplete && !isListedIn(item, context.carriedKeys);
+    for (const item of missingItems.filter(isRemovable)) {
       if (item.isMissing) item.announcement.removedAt = now.toISOString();
       item.isMissing = true;
     }

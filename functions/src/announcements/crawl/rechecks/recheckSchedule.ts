@@ -8,13 +8,13 @@ import type { CrawlRun } from '../CrawlRun';
 import type { ScheduleEntry } from '../state/crawlState';
 import type { StoredItem } from '../state/storedItem';
 
-const MONITORED_DAYS = 30;
+export const MONITORED_DAYS = 30;
 /** Editors correct most mistakes soon after they publish. */
 const CORRECTION_WINDOW_HOURS = 2;
 const EVERY_RUN = 0;
 const URGENT_INTERVAL_HOURS = 6;
 /** Under 24, so that a run which starts a little early still checks within a day. */
-const DAILY_INTERVAL_HOURS = 23;
+export const DAILY_INTERVAL_HOURS = 23;
 const CONTROL_ENTRY_COUNT = 20;
 const MAX_SCHEDULE_LENGTH = 1000;
 

@@ -14,8 +14,7 @@ const sourceStateSchema = z.object({
   entries: z.array(z.object({ key: z.string(), hash: z.string().optional() })),
   validators: validatorsSchema.optional(),
   isDated: z.boolean().optional(),
-  /** The time of the last complete read that was not an HTTP 304. */
-  downloadedAt: timestampSchema.optional(),
+  lastFullReadAt: timestampSchema.optional(),
   firstSuccessAt: timestampSchema.optional(),
   lastSuccessAt: timestampSchema.optional(),
   /** Consecutive reads that left a later page or an item's page unread. */

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
-import type { CatalogStore, ChangeSet } from '../../../catalog/CatalogStore';
+import type { CatalogStore, ChangeSet, StoredDocument } from '../../../catalog/CatalogStore';
 import { getItemKey, storedItemSchema, type StoredItem } from './storedItem';
 
 export interface ItemChange {
@@ -28,6 +28,7 @@ export function createItemRepository(federationId: string, store: CatalogStore) 
   const aliasesPath = `crawlState/${federationId}/announcementAliases`;
   const loadedById = new Map<string, ItemChange>();
   const idsByAliasKey = new Map<string, string>();
+  const invalidIds = new Set<string>();
   let isFullyLoaded = false;
 
   function getAliasKeys({ announcement, aliasUrls }: StoredItem): string[] {
@@ -43,15 +44,21 @@ export function createItemRepository(federationId: string, store: CatalogStore) 
     for (const key of getAliasKeys(item)) idsByAliasKey.set(key, id);
   }
 
-  function loadDocument(data: unknown): void {
+  function loadDocument({ id, data }: StoredDocument): void {
+    if (data === undefined || loadedById.has(id)) return;
     const item = storedItemSchema.safeParse(data).data;
-    if (!item || loadedById.has(item.announcement.id)) return;
-    loadedById.set(item.announcement.id, { previous: structuredClone(item), current: item });
+    if (!item) {
+      invalidIds.add(id);
+      return;
+    }
+    loadedById.set(id, { previous: structuredClone(item), current: item });
     registerItem(item);
   }
 
   async function findById(id: string): Promise<StoredItem | undefined> {
-    if (!isFullyLoaded && !loadedById.has(id)) loadDocument(await store.readDocument(`${itemsPath}/${id}`));
+    if (!isFullyLoaded && !loadedById.has(id)) {
+      loadDocument({ id, data: await store.readDocument(`${itemsPath}/${id}`) });
+    }
     return loadedById.get(id)?.current;
   }
 
@@ -63,6 +70,8 @@ export function createItemRepository(federationId: string, store: CatalogStore) 
   }
 
   return {
+    /** Documents that exist but do not match the schema. Look-ups treat them as absent. */
+    invalidIds,
     registerItem,
     findByKey,
 
@@ -77,13 +86,13 @@ export function createItemRepository(federationId: string, store: CatalogStore) 
       value: string,
     ): Promise<StoredItem[]> {
       const documents = isFullyLoaded ? [] : await store.readCollection(itemsPath, { field, value });
-      for (const { data } of documents) loadDocument(data);
+      for (const document of documents) loadDocument(document);
       return [...loadedById.values()].map(({ current }) => current).filter((item) => item[field] === value);
     },
 
     /** Replaces every later look-up with one query. It suits a first crawl, when the collection is empty. */
     async loadAll(): Promise<void> {
-      for (const { data } of await store.readCollection(itemsPath)) loadDocument(data);
+      for (const document of await store.readCollection(itemsPath)) loadDocument(document);
       isFullyLoaded = true;
     },
 

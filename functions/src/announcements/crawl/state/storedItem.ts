@@ -37,7 +37,7 @@ export const storedItemSchema = z.object({
       validators: validatorsSchema.optional(),
     }),
   ),
-  files: z.array(z.object({ url: z.string(), hash: z.string(), validators: validatorsSchema })),
+  files: z.array(z.object({ url: z.string(), hash: z.string(), validators: validatorsSchema.default({}) })),
   /** The last check answered 404 or 410. */
   isMissing: z.boolean().optional(),
   /** A migration broke the item's URL, and no listing has shown its new one. It is no longer checked. */
