@@ -13,6 +13,7 @@ import { findHighestScoring } from './collections';
 const MIN_BODY_LINE_COUNT = 5;
 const MAX_BANNER_TEXT_LENGTH = 200;
 
+const TEXT_CONTAINER_TAGS = new Set(['p', 'ul', 'ol', 'table']);
 const BODY_NAME_PATTERN =
   /\b(entry|post|article|news|blog|haber|duyuru|detail|details|detay)-*(content|body|text|icerik|metin|metni)\b/;
 
@@ -50,7 +51,10 @@ function narrowToMainElement(nodes: AnyNode[]): AnyNode[] {
 }
 
 function findBodyElement(nodes: AnyNode[]): Element | undefined {
-  const bodyElements = listElements(nodes, isNonContent).filter(
+  const bodyElements = listElements(
+    nodes,
+    (element) => TEXT_CONTAINER_TAGS.has(element.name) || isNonContent(element),
+  ).filter(
     (element) =>
       element.attribs.itemprop === 'articleBody' || BODY_NAME_PATTERN.test(getElementNames(element)),
   );

@@ -18,7 +18,7 @@ import { readTextFields, type TextField } from './textFields';
 import { isTruncated } from './titleText';
 
 /** A title precedes its body, so the rest of a long page holds none. */
-const MAX_FIELD_COUNT = 400;
+const MAX_FIELD_COUNT = 300;
 const MAX_UNMARKED_TITLE_LENGTH = 300;
 const MIN_LISTING_SIMILARITY = 0.7;
 const MIN_DISPLAYED_TITLE_SCORE = 1;

@@ -95,14 +95,19 @@ export function deduplicateAttachments(attachments: Attachment[]): Attachment[] 
   return [...attachmentsByUrl.values()].slice(0, MAX_ATTACHMENT_COUNT);
 }
 
+function holdsNoAttachment(element: Element): boolean {
+  const { fileLinkCount, pageLinkCount, mediaCount } = getTextStatistics(element);
+  return fileLinkCount + pageLinkCount + mediaCount === 0 || isNonContent(element);
+}
+
 /** Returns the files that the content of `nodes` links to or embeds. */
 export function extractFiles(nodes: AnyNode[], baseUrl: string): Attachment[] {
-  const elements = listElements(nodes, isNonContent);
+  const elements = listElements(nodes, holdsNoAttachment);
   return deduplicateAttachments(elements.flatMap((element) => readFileLink(element, baseUrl)));
 }
 
 /** Returns the images in the content of `nodes`, without icons and logos. */
 export function extractImages(nodes: AnyNode[], baseUrl: string): Attachment[] {
-  const elements = listElements(nodes, isNonContent);
+  const elements = listElements(nodes, holdsNoAttachment);
   return deduplicateAttachments(elements.flatMap((element) => readImage(element, baseUrl)));
 }

@@ -34,8 +34,10 @@ function holdsList({ block, titleField }: CandidateItem): boolean {
   const similarFields = block.fields.filter(
     ({ path, role }) => path === titleField?.path && role === titleField.role,
   );
-  const hrefs = similarFields.flatMap(({ link }) => link?.attribs.href ?? []);
-  return new Set(hrefs).size >= MIN_NESTED_LIST_LENGTH;
+  const urls = similarFields.flatMap(
+    ({ link }) => block.links.find(({ element }) => element === link)?.url ?? [],
+  );
+  return new Set(urls).size >= (titleField?.role === 'title' ? 2 : MIN_NESTED_LIST_LENGTH);
 }
 
 function createItem(
@@ -44,7 +46,10 @@ function createItem(
   url: string | undefined,
 ): CandidateItem | undefined {
   const attributeTexts = block.attributeTexts.map(normalizeWhitespace);
-  const title = titleField?.text ?? attributeTexts.find((text) => text && !isGenericLabel(getTextKey(text)));
+  const isImageCard = block.links.every((link) => link.url === url);
+  const title =
+    titleField?.text ??
+    attributeTexts.find((text) => isImageCard && text && !isGenericLabel(getTextKey(text)));
   const isInlineItem = titleField !== undefined && isEmphasized(titleField);
   if (!title || (!url && !isInlineItem)) return undefined;
   return {
