@@ -4,10 +4,8 @@ import type { IsoDate } from '../domain/primitives';
 import { useFormatters } from '../hooks/useFormatters';
 import { AppText } from './AppText';
 
-const CAPTION_PATTERNS = { month: 'MMM', weekday: 'EEE' };
-
-export function DateTile({ date, caption }: { date: IsoDate; caption: keyof typeof CAPTION_PATTERNS }) {
-  const { formatDate, toUpperCase } = useFormatters();
+export function DateTile({ date, caption }: { date: IsoDate; caption: 'month' | 'weekday' }) {
+  const { formatDate, formatShortWeekday, toUpperCase } = useFormatters();
   return (
     <View
       accessible
@@ -16,7 +14,7 @@ export function DateTile({ date, caption }: { date: IsoDate; caption: keyof type
     >
       <AppText variant="heading">{formatDate(date, 'd')}</AppText>
       <AppText variant="chip" color="textMuted">
-        {toUpperCase(formatDate(date, CAPTION_PATTERNS[caption]))}
+        {toUpperCase(caption === 'month' ? formatDate(date, 'MMM') : formatShortWeekday(date))}
       </AppText>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAppModel } from '../contexts/AppModelContext';
+import { logFailure } from '../lib/async';
 
 /**
  * All callers share one query. It runs on launch, on return to the foreground, on reconnect and on
@@ -13,6 +14,7 @@ export function useCatalogSync() {
       await runSync();
       return null;
     } catch (error) {
+      logFailure('Catalog sync', error);
       // Without stored data, each screen shows its own error state instead.
       if (syncStatus.getState().lastSyncedAt || catalog.announcements.getState().records.length > 0)
         toasts.showToast({ message: i18n.t('common.syncFailed'), isError: true });

@@ -6,6 +6,11 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import createAppConfig from '../app.config';
 import { runExpoCommand, SAMPLE_BUILD_ENVIRONMENT } from '../dev/expoCli';
 
+/** Expo drops the non-ASCII letter of the app's name. */
+const IOS_PROJECT_NAME = 'SahaBlteni';
+/** expo-dev-client adds this key, and a build phase that removes it from release builds. */
+const DEBUG_ONLY_KEY = 'NSLocalNetworkUsageDescription';
+
 let projectDirectory: string;
 
 // `expo prebuild` writes into its project, so it runs on a copy of the files that it reads.
@@ -25,7 +30,7 @@ const readXml = async (filePath: string) =>
 const readManifest = () => readXml('android/app/src/main/AndroidManifest.xml');
 
 async function readPlist(fileName: string) {
-  const $ = await readXml(`ios/SahaBulteni/${fileName}`);
+  const $ = await readXml(`ios/${IOS_PROJECT_NAME}/${fileName}`);
   const entries = $('plist > dict > key')
     .toArray()
     .map((key) => [$(key).text(), $(key).next().text().trim() || $(key).next()[0].name]);
@@ -62,7 +67,11 @@ test('iOS asks for calendar access in Turkish', async () => {
 test('iOS describes only the permissions that the app uses', async () => {
   const keys = Object.keys(await readPlist('Info.plist')).filter((key) => key.endsWith('UsageDescription'));
 
-  expect(keys).toEqual(['NSCalendarsUsageDescription', 'NSCalendarsWriteOnlyAccessUsageDescription']);
+  expect(keys).toEqual([
+    'NSCalendarsUsageDescription',
+    'NSCalendarsWriteOnlyAccessUsageDescription',
+    DEBUG_ONLY_KEY,
+  ]);
 });
 
 test('the iOS privacy manifest declares no tracking', async () => {

@@ -17,3 +17,8 @@ input {
 div:has(+ input[role='switch']) {
   background-color: #ffffff !important;
 }
+/* As on a phone, a covered screen keeps its layout. Its lists would otherwise measure 0 and render every row. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

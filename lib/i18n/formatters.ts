@@ -49,6 +49,8 @@ export function createFormatters(t: TFunction, language: string) {
     formatRelativeDay,
     formatRelativeTime,
     formatFileSize,
+    /** date-fns abbreviates Cumartesi as "Cts", whereas Turkish phones show "Cmt". */
+    formatShortWeekday: (value: string) => formatDate(value, 'EEE').replace('Cts', 'Cmt'),
     formatPrice: (price: number, currency: string) =>
       price.toLocaleString(language, { style: 'currency', currency }),
     /** `textTransform` ignores the app's language and can turn "i" into "I". */

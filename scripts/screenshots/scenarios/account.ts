@@ -1,7 +1,7 @@
 import { addYears } from 'date-fns';
 import { SANDBOX_RECEIPT_KEY } from '../../../dev/fakes/fakeBillingService';
-import type { PreviewSession } from '../../../dev/preview/previewSession';
 import { createSandboxReceipt } from '../../../dev/sandboxReceipt';
+import { waitForSync } from '../catalogStates';
 import { createFollowsEntry, SAMPLE_FOLLOWS, type Scenario } from '../scenario';
 
 const FIVE_FEDERATION_IDS = ['yuzme', 'voleybol', 'gures', 'boks', 'atletizm'];
@@ -12,8 +12,6 @@ const PREMIUM_ACCOUNT = {
     expiresAt: addYears(new Date(), 1).toISOString(),
   }),
 };
-
-const waitForSync = ({ waitForFirstSync }: PreviewSession) => waitForFirstSync();
 
 /** Stars a sixth federation and starts the purchase. */
 function createPurchaseScenario(name: string, answerStore: Scenario['reachState']): Scenario {

@@ -1,8 +1,8 @@
-import { createStoredEntry, type PreviewSession } from '../../../dev/preview/previewSession';
+import { createStoredEntry } from '../../../dev/preview/previewSession';
 import type { Announcement } from '../../../domain/announcement';
 import { getDeadlineStatus, type DeadlineStatus } from '../../../lib/feed/announcementDates';
 import { createSavedItem, SAVED_ITEMS_STORE } from '../../../lib/feed/savedItems';
-import { SYNC_STATUS_STORE } from '../../../lib/sync/syncStatus';
+import { createCatalogScenarios, waitForRetry, waitForSkeleton, waitForSync } from '../catalogStates';
 import {
   createFollowsEntry,
   findSampleRecord,
@@ -14,19 +14,6 @@ import {
 const LONG_TITLE =
   '2027 YILI TÜRKİYE KULÜPLERARASI YILDIZLAR, GENÇLER VE AÇIK YAŞ UZUN KULVAR ŞAMPİYONASI İLE MİLLÎ TAKIM SEÇMELERİNE KATILACAK ANTRENÖRLERİN DİKKATİNE';
 
-/** A phone whose last sync succeeded and found nothing. */
-const EMPTY_CATALOG = {
-  network: 'hanging',
-  storage: createStoredEntry(SYNC_STATUS_STORE, {
-    lastSyncedAt: new Date().toISOString(),
-    sourceStatuses: {},
-  }),
-} as const;
-
-const waitForSync = ({ waitForFirstSync }: PreviewSession) => waitForFirstSync();
-const waitForSkeleton = ({ page }: PreviewSession) => page.getByRole('progressbar').first().waitFor();
-const waitForRetry = ({ waitForText, t }: PreviewSession) => waitForText(t('common.retry'));
-
 function createSavedEntry(announcements: Announcement[]): Record<string, string> {
   return createStoredEntry(
     SAVED_ITEMS_STORE,
@@ -37,24 +24,7 @@ function createSavedEntry(announcements: Announcement[]): Record<string, string>
 /** The states that Feed, Courses and Referee share. */
 function createListScenarios(path: string): Scenario[] {
   return [
-    { name: path, path, storage: SAMPLE_FOLLOWS, reachState: waitForSync },
-    { name: `${path}-loading`, path, network: 'hanging', reachState: waitForSkeleton },
-    {
-      name: `${path}-empty`,
-      path,
-      ...EMPTY_CATALOG,
-      reachState: ({ waitForText, t }) => waitForText(t('common.refresh')),
-    },
-    { name: `${path}-first-launch-offline`, path, network: 'offline', reachState: waitForRetry },
-    {
-      name: `${path}-offline`,
-      path,
-      storage: SAMPLE_FOLLOWS,
-      async reachState({ waitForFirstSync, setNetwork }) {
-        await waitForFirstSync();
-        await setNetwork('offline');
-      },
-    },
+    ...createCatalogScenarios(path),
     {
       name: `${path}-filter`,
       path,
