@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
+import { FONT_FAMILIES } from '../../constants/theme';
+import { useColors } from '../../contexts/ThemeContext';
 import type { ArticleChange } from '../../domain/document';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -10,21 +12,16 @@ type Segment = ArticleChange['segments'][number];
 
 const CHANGE_TONES = { added: 'success', removed: 'danger', changed: 'accentText' } as const;
 
-/** Each type also differs in its decoration, so that colour is not the only cue. */
-const SEGMENT_PROPS = {
-  unchanged: { color: 'textSecondary' },
-  added: { color: 'success', weight: 'bold', style: { textDecorationLine: 'underline' } },
-  removed: { color: 'danger', style: { textDecorationLine: 'line-through' } },
-} as const;
+const SEGMENT_COLORS = { unchanged: 'textSecondary', added: 'success', removed: 'danger' } as const;
 
 /** The trailing space stays undecorated, so that a replaced word and its replacement do not run together. */
 function SegmentText({ type, text }: Segment) {
   const words = text.trimEnd();
   return (
     <>
-      <AppText variant="reading" {...SEGMENT_PROPS[type]}>
+      <Text style={[{ color: useColors()[SEGMENT_COLORS[type]] }, type !== 'unchanged' && styles[type]]}>
         {words}
-      </AppText>
+      </Text>
       {text.slice(words.length)}
     </>
   );
@@ -82,6 +79,9 @@ export function ChangeCard({
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 14 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  title: { flexGrow: 1, flexBasis: '62%' },
+  title: { flexGrow: 1, flexBasis: '70%' },
+  // The decorations keep colour from being the only cue.
+  added: { fontFamily: FONT_FAMILIES.bold, textDecorationLine: 'underline' },
+  removed: { textDecorationLine: 'line-through' },
   pageLink: { alignSelf: 'flex-start', gap: 2, marginTop: -10, marginBottom: -10, paddingHorizontal: 0 },
 });

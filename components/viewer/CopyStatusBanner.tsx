@@ -28,17 +28,19 @@ export function CopyStatusBanner({ document }: { document: LibraryDocument }) {
     );
   }
   if (!localDocument || !needsDownload(document, localDocument)) return null;
+
+  const isOffline = state?.status === 'failed' && state.failure === 'offline';
+  const statusMessage = state && t('viewer.newVersion', { status: describeDownload(t, state) });
+  const action = isDownloadPending(state)
+    ? { label: t('common.cancel'), onPress: () => cancelDownloads([document.id]) }
+    : { label: t('library.download.action'), onPress: () => startDownload(document.id) };
   return (
     <ScreenSection>
       <Banner
         icon="sync"
         title={t('viewer.outdated')}
-        message={state && t('viewer.newVersion', { status: describeDownload(t, state) })}
-        action={
-          isDownloadPending(state)
-            ? { label: t('common.cancel'), onPress: () => cancelDownloads([document.id]) }
-            : { label: t('library.download.action'), onPress: () => startDownload(document.id) }
-        }
+        message={isOffline ? t('viewer.newVersionOffline') : statusMessage}
+        action={isOffline ? undefined : action}
       />
     </ScreenSection>
   );

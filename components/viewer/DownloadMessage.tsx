@@ -33,10 +33,11 @@ export function DownloadMessage({ document: { id, fileUrl } }: { document: Libra
         title={describeDownload(t, state)}
         message={t(`viewer.download.failure.${state.failure}`)}
       >
-        <Button label={t('common.retry')} onPress={() => startDownload(id)} />
+        <Button isCompact label={t('common.retry')} onPress={() => startDownload(id)} />
         {!isOffline && (
           <Button
             variant="secondary"
+            isCompact
             label={t('viewer.download.openInBrowser')}
             onPress={() => openWebPage(fileUrl)}
           />

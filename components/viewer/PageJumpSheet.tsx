@@ -42,6 +42,7 @@ export function PageJumpSheet({ pageCount, onSelect, onClose }: PageJumpSheetPro
           value={text}
           onChangeText={setText}
           onSubmitEditing={handleSubmit}
+          submitBehavior="submit"
           autoFocus
           inputMode="numeric"
           maxFontSizeMultiplier={2}

@@ -32,7 +32,11 @@ export const TextParagraph = memo(function TextParagraph({
   const { t } = useTranslation();
   const colors = useColors();
   const ownMatches = matches.filter((match) => match.paragraphIndex === paragraphIndex);
-  const matchStyle = { color: colors.accentText, backgroundColor: getTint(colors, 'accentText') };
+  const matchStyle = {
+    color: colors.accentText,
+    backgroundColor: getTint(colors, 'accentText'),
+    textDecorationLine: 'underline',
+  } as const;
   const activeMatchStyle = { color: colors.onAccent, backgroundColor: colors.accent };
 
   return (

@@ -1,7 +1,10 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListWindow } from '../../hooks/useListWindow';
 import { useTextFind } from '../../hooks/useTextFind';
 import { findPageStartIndex, splitIntoParagraphs, type Paragraph } from '../../lib/library/paragraphs';
+import { Button } from '../Button';
 import { LIST_CONTENT_STYLE } from '../Screen';
 import { FindBar } from './FindBar';
 import { PageIndicator } from './PageIndicator';
@@ -17,22 +20,22 @@ export interface TextReaderProps {
 }
 
 export function TextReader({ pages, pageNumber, initialQuery, onPageChange }: TextReaderProps) {
-  const listRef = useRef<FlashListRef<Paragraph>>(null);
+  const { t } = useTranslation();
   const paragraphs = useMemo(() => splitIntoParagraphs(pages), [pages]);
   const find = useTextFind(paragraphs, pageNumber, initialQuery);
   const { matches, activeMatch } = find;
-  const [initialIndex] = useState(
+  const { listRef, listKey, windowItems, firstIndex, initialScrollIndex, showItem } = useListWindow(
+    paragraphs,
     () => activeMatch?.paragraphIndex ?? findPageStartIndex(paragraphs, pageNumber),
   );
-  const [isListLoaded, setIsListLoaded] = useState(false);
 
+  const showMatchParagraph = useEffectEvent(showItem);
   useEffect(() => {
-    if (isListLoaded && activeMatch)
-      void listRef.current?.scrollToIndex({ index: activeMatch.paragraphIndex });
-  }, [isListLoaded, activeMatch]);
+    if (activeMatch) showMatchParagraph(activeMatch.paragraphIndex);
+  }, [activeMatch]);
 
   function goToPage(nextPageNumber: number): void {
-    void listRef.current?.scrollToIndex({ index: findPageStartIndex(paragraphs, nextPageNumber) });
+    showItem(findPageStartIndex(paragraphs, nextPageNumber));
     onPageChange(nextPageNumber);
   }
 
@@ -46,18 +49,30 @@ export function TextReader({ pages, pageNumber, initialQuery, onPageChange }: Te
         <PageIndicator pageNumber={pageNumber} pageCount={pages.length} onSelect={goToPage} />
       </FindBar>
       <FlashList
+        key={listKey}
         ref={listRef}
-        data={paragraphs}
+        data={windowItems}
+        // Without keys, FlashList does not hold its position when it measures the paragraphs above.
+        keyExtractor={(_paragraph, index) => String(index)}
         renderItem={({ item, index }) => (
           <TextParagraph
             paragraph={item}
-            paragraphIndex={index}
+            paragraphIndex={firstIndex + index}
             matches={matches}
-            activeMatch={activeMatch?.paragraphIndex === index ? activeMatch : undefined}
+            activeMatch={activeMatch?.paragraphIndex === firstIndex + index ? activeMatch : undefined}
           />
         )}
-        initialScrollIndex={initialIndex}
-        onLoad={() => setIsListLoaded(true)}
+        ListHeaderComponent={
+          firstIndex > 0 ? (
+            <Button
+              variant="text"
+              icon="arrow-up"
+              label={t('viewer.page.showEarlier')}
+              onPress={() => showItem(firstIndex - 1)}
+            />
+          ) : null
+        }
+        initialScrollIndex={initialScrollIndex}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChange}
         contentContainerStyle={LIST_CONTENT_STYLE}

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
   footer: { flexGrow: 0, flexShrink: 0, maxHeight: '22%', borderTopWidth: 1 },
   content: { paddingHorizontal: GAP, paddingTop: 10 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  age: { flexDirection: 'row', alignItems: 'center', gap: 9, maxWidth: '100%', paddingLeft: 4 },
+  age: { flexDirection: 'row', alignItems: 'center', gap: 9, flexGrow: 1, flexBasis: '50%', paddingLeft: 4 },
   ageText: { flexShrink: 1 },
 });

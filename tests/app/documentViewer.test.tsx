@@ -194,3 +194,37 @@ test('reports a failed share', async () => {
 
   expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
 });
+
+describe('a long text', () => {
+  const LONG_PAGES = Array.from({ length: 300 }, (_, index) => `Hüküm ${index + 1} uygulanır.`);
+
+  async function jumpToTextPage(pageNumber: number) {
+    await openViewer({ format: 'html' }, LONG_PAGES);
+    await pressText('1 / 300');
+    await typeText('Page number (1–300)', String(pageNumber));
+    await pressText('Go');
+  }
+
+  test('renders only the paragraphs around the page of a jump', async () => {
+    await jumpToTextPage(250);
+
+    expect(screen.getByText('Hüküm 250 uygulanır.')).toBeOnTheScreen();
+    expect(screen.queryByText('Hüküm 1 uygulanır.')).toBeNull();
+  });
+
+  test('offers the pages that a jump skipped', async () => {
+    await jumpToTextPage(122);
+
+    await pressText('Show earlier pages');
+
+    expect(screen.getByText('Hüküm 1 uygulanır.')).toBeOnTheScreen();
+  });
+
+  test('find shows a distant match', async () => {
+    await openViewer({ format: 'html' }, LONG_PAGES);
+
+    await typeText('Find in document', 'hukum 280');
+
+    expect(screen.getByText('Hüküm 280')).toHaveStyle(ACTIVE_MATCH_STYLE);
+  });
+});

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { downloadFromRow } from '../support/libraryScreens';
 import { buildRevision, NEW_VERSION, publishDocument } from '../support/libraryServices';
 import { buildDocument } from '../support/records';
-import { pressButton, pressRadio, pressTab, pressText, renderApp } from '../support/renderApp';
+import {
+  listTexts,
+  pressButton,
+  pressRadio,
+  pressTab,
+  pressText,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 import { createTestServices, setOnline, storeFollows } from '../support/testServices';
 
 function createServicesWithDocuments() {
@@ -30,10 +38,7 @@ describe('Library tab', () => {
   test('lists followed federations first', async () => {
     await openLibrary(createServicesWithDocuments());
 
-    expect(screen.getAllByText(/^(Voleybol|Atıcılık)$/).map(({ props }) => props.children)).toEqual([
-      'Voleybol',
-      'Atıcılık',
-    ]);
+    expect(listTexts(/^(Voleybol|Atıcılık)$/)).toEqual(['Voleybol', 'Atıcılık']);
   });
 
   test('opens a federation on the selected kind', async () => {
@@ -106,6 +111,14 @@ describe('Library tab', () => {
   });
 });
 
+test('says when a push names an unknown federation', async () => {
+  const { pushService } = await renderApp(createTestServices());
+
+  await runAndFlush(() => pushService.emitOpen({ type: 'documents', federationId: 'unknown' }));
+
+  expect(screen.getByText(/does not belong to any listed federation/)).toBeOnTheScreen();
+});
+
 describe('Referee screen', () => {
   async function openReferee(services) {
     await renderApp(services);
@@ -115,10 +128,7 @@ describe('Referee screen', () => {
   test('previews a game rule and a referee directive', async () => {
     await openReferee(createServicesWithDocuments());
 
-    expect(screen.getAllByText(/Talimatı|Kuralları|Statü/).map(({ props }) => props.children)).toEqual([
-      'Plaj Kuralları',
-      'Hakem Talimatı',
-    ]);
+    expect(listTexts(/Talimatı|Kuralları|Statü/)).toEqual(['Plaj Kuralları', 'Hakem Talimatı']);
   });
 
   test('opens a document from "Show all"', async () => {

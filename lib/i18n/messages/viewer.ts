@@ -20,6 +20,7 @@ export const viewerMessages = {
     },
     outdated: 'Eski sürümü okuyorsunuz',
     newVersion: 'Yeni sürüm: {{status}}',
+    newVersionOffline: 'Yenisi, internete bağlanınca indirilir.',
     removed: {
       copy: 'Bu kopya artık yürürlükte olmayabilir.',
       noCopy: 'Federasyon bu belgeyi sitesinden kaldırdı ve cihazınızda kopyası yok.',
@@ -45,6 +46,7 @@ export const viewerMessages = {
       field: 'Sayfa numarası (1–{{pageCount}})',
       invalid: '1 ile {{pageCount}} arasında bir sayı yazın.',
       submit: 'Git',
+      showEarlier: 'Önceki sayfaları göster',
     },
     find: {
       label: 'Belgede bul',
@@ -94,6 +96,7 @@ export const viewerMessages = {
     },
     outdated: 'This is an older version',
     newVersion: 'New version: {{status}}',
+    newVersionOffline: 'The new one downloads when you are online.',
     removed: {
       copy: 'This copy may no longer be in force.',
       noCopy: 'The federation took this document off its site, and your phone has no copy.',
@@ -120,6 +123,7 @@ export const viewerMessages = {
       field: 'Page number (1–{{pageCount}})',
       invalid: 'Enter a number from 1 to {{pageCount}}.',
       submit: 'Go',
+      showEarlier: 'Show earlier pages',
     },
     find: {
       label: 'Find in document',

@@ -9,6 +9,8 @@ import { findSampleRecord, SAMPLE_FOLLOWS, type SampleCatalog, type Scenario } f
 import { createViewerScenarios } from './viewer';
 
 const FEDERATION_ID = 'voleybol';
+const LONG_TITLE =
+  'TÜRKİYE VOLEYBOL FEDERASYONU MERKEZ HAKEM VE GÖZLEMCİ KURULU İLE İL HAKEM KURULLARININ GÖREV, YETKİ VE ÇALIŞMA USULLERİNE İLİŞKİN UYGULAMA TALİMATLARI';
 const LIBRARY = { path: 'library', storage: SAMPLE_FOLLOWS };
 const FEDERATION = { path: `library/${FEDERATION_ID}`, storage: SAMPLE_FOLLOWS };
 const REFEREE = { path: 'referee', storage: SAMPLE_FOLLOWS };
@@ -92,6 +94,17 @@ const FEDERATION_SCENARIOS: Scenario[] = [
       await downloadNextRow(session);
     },
   },
+  {
+    name: 'library-federation-long-title',
+    ...FEDERATION,
+    network: 'offline',
+    async reachState(session) {
+      await relaunchWithEditedRecords(session, 'documents', (json) =>
+        json.replace(/("title":\{"stringValue":")[^"]*/g, `$1${LONG_TITLE}`),
+      );
+      await session.waitForFirstSync();
+    },
+  },
   { name: 'library-federation-blocked', path: 'library/motosiklet', reachState: waitForSync },
   { name: 'library-federation-unknown', path: 'library/unknown', reachState: waitForSync },
 ];
@@ -109,7 +122,9 @@ const REFEREE_SCENARIOS: Scenario[] = [
 ];
 
 export function createLibraryScenarios({ documents }: SampleCatalog): Scenario[] {
-  const federationDocuments = documents.filter(({ federationId }) => federationId === FEDERATION_ID);
+  const federationDocuments = documents.filter(
+    ({ federationId, removedAt }) => federationId === FEDERATION_ID && !removedAt,
+  );
   const amendedDocument = findSampleRecord(federationDocuments, ({ changedAt }) => changedAt);
   const path = `documents/${amendedDocument.id}`;
 

@@ -19,13 +19,15 @@ function chainSteps(...steps: Step[]): Step {
 const waitForPdf: Step = ({ page }) => page.locator('canvas[aria-busy=false]').first().waitFor();
 const waitForReader: Step = ({ page }) => page.getByRole('searchbox').waitFor();
 const waitForFailure: Step = ({ waitForText, t }) => waitForText(t('library.download.failed'));
+const waitForChanges: Step = ({ waitForText, t }) =>
+  waitForText(new RegExp(t('viewer.changes.dates', { detectedDate: '.+', previousDate: '.+' })));
 const showText: Step = ({ pressRadio, t }) => pressRadio(t('viewer.tab.text'));
 const showChanges: Step = ({ pressRadio, t }) => pressRadio(t('viewer.tab.changes'));
 
 async function submitPageNumber({ page, pressButton, t }: PreviewSession, text: string): Promise<void> {
   await pressButton(t('viewer.page.jump'));
   await page.getByRole('textbox').fill(text);
-  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: t('viewer.page.submit'), exact: true }).click();
 }
 
 function createReadingScenarios(path: string): Scenario[] {
@@ -85,27 +87,43 @@ function createDownloadScenarios(path: string): Scenario[] {
   ];
 }
 
+function lengthenPages(json: string): string {
+  return json.replace(/(?<="text":\{"stringValue":")(?:[^"\\]|\\.)*/g, (text) => `${text}\\n`.repeat(5));
+}
+
+function removeChanges(json: string): string {
+  return json.replace('"changes":', '"changes":{"arrayValue":{}},"unusedChanges":');
+}
+
+function markAsPreviousVersion(json: string): string {
+  return json.replace(/("contentHash":\{"stringValue":")/, '$1previous');
+}
+
 /** Puts a revision without a change in the text before the stored ones. */
 function prependSameTextRevision(json: string): string {
-  const sameTextJson = json
-    .replace(/(Count":\{"integerValue":)"\d+"/g, '$1"0"')
-    .replace('"changes":', '"changes":{"arrayValue":{}},"unusedChanges":');
-  return `${sameTextJson.slice(0, -1)},${json.slice(1).replace(/("contentHash":\{"stringValue":")/, '$1previous')}`;
+  const sameTextJson = removeChanges(json).replace(/(Count":\{"integerValue":)"\d+"/g, '$1"0"');
+  return `${sameTextJson.slice(0, -1)},${markAsPreviousVersion(json).slice(1)}`;
 }
 
 function createChangeScenarios(path: string): Scenario[] {
+  const createEditedScenario = (name: string, editJson: (json: string) => string): Scenario => ({
+    name: `viewer-changes-${name}`,
+    path,
+    network: 'offline',
+    reachState: chainSteps(
+      (session) => relaunchWithEditedRecords(session, 'revisions', editJson),
+      waitForDownloads,
+      showChanges,
+      waitForChanges,
+    ),
+  });
   return [
-    { name: 'viewer-changes', path, reachState: chainSteps(waitForDownloads, showChanges) },
-    {
-      name: 'viewer-changes-history',
-      path,
-      network: 'offline',
-      reachState: chainSteps(
-        (session) => relaunchWithEditedRecords(session, 'revisions', prependSameTextRevision),
-        waitForDownloads,
-        showChanges,
-      ),
-    },
+    { name: 'viewer-changes', path, reachState: chainSteps(waitForDownloads, showChanges, waitForChanges) },
+    createEditedScenario('history', prependSameTextRevision),
+    createEditedScenario('latest-missing', markAsPreviousVersion),
+    createEditedScenario('not-comparable', (json) =>
+      removeChanges(json).replace('"changeSummary"', '"unusedSummary"'),
+    ),
   ];
 }
 
@@ -135,6 +153,29 @@ export function createViewerScenarios(
       ),
     },
     { name: 'viewer-changes-offline', reachState: chainSteps(openOffline, showChanges) },
+    {
+      name: 'viewer-removed-no-copy',
+      path,
+      network: 'offline',
+      async reachState(session) {
+        await relaunchWithEditedRecords(session, 'documents', (json) =>
+          json.replaceAll('"changedAt"', '"removedAt"'),
+        );
+        await session.waitForText(session.t('viewer.removed.noCopy'));
+      },
+    },
+    {
+      name: 'viewer-text-earlier-pages',
+      path,
+      network: 'offline',
+      reachState: chainSteps(
+        (session) => relaunchWithEditedRecords(session, 'textChunks', lengthenPages),
+        showText,
+        waitForReader,
+        (session) => submitPageNumber(session, '3'),
+        ({ page, t }) => page.getByText(t('viewer.page.showEarlier')).scrollIntoViewIfNeeded(),
+      ),
+    },
     { name: 'viewer-offline', reachState: openOffline },
     { name: 'viewer-word', path: findPath(({ format }) => format === 'docx'), reachState: waitForReader },
     { name: 'viewer-web-page', path: findPath(({ format }) => format === 'html'), reachState: waitForReader },
