@@ -44,6 +44,7 @@ test('Android requests only the permissions that the app uses', async () => {
     .map(({ attribs }) => attribs['android:name'].replace('android.permission.', ''));
 
   expect(permissions.sort()).toEqual([
+    'ACCESS_NETWORK_STATE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'READ_CALENDAR',

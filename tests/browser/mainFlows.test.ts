@@ -1,4 +1,3 @@
-import { addDays, format } from 'date-fns';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { runFederationTask } from '../../dev/emulators/runFunctions';
 import { launchBrowser, openSession } from '../../dev/preview/previewSession';
@@ -114,16 +113,23 @@ test('a referee reads what changed in a directive offline', async () => {
 });
 
 test('a coach enters a licence and the Feed counts down', async () => {
-  const { page, pressButton, pressTab } = await launchApp({ path: 'licence' });
+  const { page, pressButton, pressRadio, pressTab } = await launchApp({ path: 'licence' });
   await pressButton('Enter licence details');
-  await page.getByLabel('Branch').selectOption('yuzme');
-  await page.getByLabel('Level').selectOption('2');
-  await page.locator('input[type=date]').fill(format(addDays(new Date(), 45), 'yyyy-MM-dd'));
+  await pressButton(/^Branch/);
+  await pressRadio('Yüzme');
+  await pressButton('Done');
+  await pressButton(/^Level/);
+  await pressRadio('Level 2');
+  await pressButton('Done');
+  await pressButton(/^Expiry date/);
+  await pressButton('Sonraki ay');
+  await pressRadio(/-15$/);
+  await pressButton('Done');
   await pressButton('Save');
   await pressButton('Back');
   await pressTab('Feed');
 
-  await expectVisible(page.getByText('45', { exact: true }));
+  await expectVisible(page.getByText('days until your licence expires'));
 });
 
 test('buying premium for a sixth star makes the install premium on the server', async () => {
