@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
-import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { StackHeader } from '../components/Header';
@@ -54,11 +53,6 @@ export function LicenceFormScreen({ navigation }: StackScreenProps<'LicenceForm'
           draft={draft}
           invalidFields={hasSubmitted ? invalidFields : []}
           onChange={(field, value) => setDraft((previousDraft) => ({ ...previousDraft, [field]: value }))}
-        />
-        <Banner
-          icon="alarm"
-          title={t('licence.form.reminders.title')}
-          message={t('licence.form.reminders.message')}
         />
         <Note icon="lock-closed-outline" text={t('licence.privacy')} />
       </ScreenScrollView>

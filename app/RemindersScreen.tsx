@@ -9,7 +9,7 @@ import { Note } from '../components/Note';
 import { ReminderRow } from '../components/reminders/ReminderRow';
 import { ReminderStatusBanner } from '../components/reminders/ReminderStatusBanner';
 import { ScheduleChangeCard } from '../components/reminders/ScheduleChangeCard';
-import { LIST_CONTENT_STYLE, LIST_ITEM_STYLE, Screen } from '../components/Screen';
+import { LIST_CONTENT_STYLE, LIST_ITEM_STYLE, Screen, ScreenScrollView } from '../components/Screen';
 import { useAppModel } from '../contexts/AppModelContext';
 import { usePendingReminders } from '../hooks/usePendingReminders';
 import { MAX_SCHEDULED_COUNT } from '../lib/reminders/schedulePlan';
@@ -20,7 +20,7 @@ function ListHeader({ reminderCount }: { reminderCount: number }) {
   const { t } = useTranslation();
   const changes = useStore(useAppModel().planner.scheduleChanges);
   return (
-    <>
+    <View>
       <ReminderStatusBanner style={LIST_ITEM_STYLE} />
       {changes.map((change) => (
         <View key={getReminderId(change)} style={LIST_ITEM_STYLE}>
@@ -35,7 +35,7 @@ function ListHeader({ reminderCount }: { reminderCount: number }) {
           />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -45,16 +45,9 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>) {
   return (
     <Screen>
       <StackHeader title={t('reminder.title')} />
-      <FlashList
-        data={reminders}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <CardGroupItem isFirst={index === 0} isLast={index === reminders.length - 1}>
-            <ReminderRow reminder={item} />
-          </CardGroupItem>
-        )}
-        ListHeaderComponent={<ListHeader reminderCount={reminders.length} />}
-        ListEmptyComponent={
+      {reminders.length === 0 ? (
+        <ScreenScrollView>
+          <ListHeader reminderCount={0} />
           <EmptyState
             icon="alarm"
             color="seminar"
@@ -65,10 +58,21 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>) {
               onPress: () => navigation.popTo('Tabs', { screen: 'Calendar' }),
             }}
           />
-        }
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-      />
+        </ScreenScrollView>
+      ) : (
+        <FlashList
+          data={reminders}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <CardGroupItem isFirst={index === 0} isLast={index === reminders.length - 1}>
+              <ReminderRow reminder={item} />
+            </CardGroupItem>
+          )}
+          ListHeaderComponent={<ListHeader reminderCount={reminders.length} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+        />
+      )}
     </Screen>
   );
 }

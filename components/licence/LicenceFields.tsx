@@ -3,7 +3,7 @@ import { useFederations, useFollowedIds } from '../../hooks/useFederations';
 import { useToday } from '../../hooks/useToday';
 import { moveFederationsFirst } from '../../lib/federations/federationList';
 import { LICENCE_LEVELS, type LicenceDraft, type LicenceField } from '../../lib/licence/licence';
-import { Note } from '../Note';
+import { Banner } from '../Banner';
 import { DateField, OptionField } from '../pickers/PickerFields';
 
 interface LicenceFieldsProps {
@@ -41,8 +41,19 @@ export function LicenceFields({ draft, invalidFields, onChange }: LicenceFieldsP
       <OptionField {...getFieldProps('branchFederationId')} options={branchOptions} />
       <OptionField {...getFieldProps('level')} options={levelOptions} />
       <DateField {...getFieldProps('expiryDate')} />
-      {draft.expiryDate !== undefined && draft.expiryDate < today && (
-        <Note icon="time-outline" color="orange" text={t('licence.form.pastDate')} />
+      {draft.expiryDate !== undefined && draft.expiryDate < today ? (
+        <Banner
+          icon="time"
+          tone="orange"
+          title={t('licence.form.pastDate.title')}
+          message={t('licence.form.pastDate.message')}
+        />
+      ) : (
+        <Banner
+          icon="alarm"
+          title={t('licence.form.reminders.title')}
+          message={t('licence.form.reminders.message')}
+        />
       )}
     </>
   );

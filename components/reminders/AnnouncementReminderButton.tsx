@@ -29,7 +29,7 @@ export function AnnouncementReminderButton({ announcement }: { announcement: Ann
         variant="secondary"
         isCompact
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
+        style={announcement.deadline !== undefined && styles.inDeadlineCard}
       />
       {isSheetOpen && (
         <AnnouncementReminderSheet
@@ -43,5 +43,6 @@ export function AnnouncementReminderButton({ announcement }: { announcement: Ann
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '100%' },
+  // On a narrow phone the button wraps onto a row of its own, and fills it.
+  inDeadlineCard: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -44,7 +44,7 @@ export function createRecordScenarios<Record>(
   ];
 }
 
-export type GetButtonNames = (t: PreviewSession['t']) => string[];
+export type GetButtonNames = (t: PreviewSession['t']) => (string | RegExp)[];
 
 /** Returns a `reachState` that waits for the first sync and then presses the named buttons in order. */
 export function createButtonSteps(getButtonNames: GetButtonNames = () => []): Scenario['reachState'] {

@@ -76,6 +76,12 @@ describe('the tracker', () => {
     expect(screen.getByText('No course or seminar right now')).toBeOnTheScreen();
   });
 
+  test('for a branch that is not monitored, claims neither "no course" nor pushes', async () => {
+    await openTracker(createServices({ branchFederationId: 'kizak' }));
+
+    expect(listTexts(/Not monitored|No course|You do not follow/)).toEqual(['Kızak: Not monitored yet']);
+  });
+
   test('offers the star of a branch that is not followed', async () => {
     const { installApi } = await openTracker();
 

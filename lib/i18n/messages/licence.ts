@@ -57,7 +57,7 @@ export const licenceMessages = {
         placeholder: 'Tarih seçin',
         error: 'Vizenizin bittiği günü seçmelisiniz.',
       },
-      pastDate: 'Bu tarih geçmişte kaldığı için hatırlatma kurulmaz.',
+      pastDate: { title: 'Bu tarih geçmişte', message: 'Kaydedebilirsiniz, ancak hatırlatma kurulmaz.' },
       done: 'Tamam',
       save: 'Kaydet',
       discardQuestion: {
@@ -131,7 +131,10 @@ export const licenceMessages = {
         placeholder: 'Select a date',
         error: 'An expiry date is required.',
       },
-      pastDate: 'This date is in the past, so no reminders will be set.',
+      pastDate: {
+        title: 'This date is in the past',
+        message: 'You can save it, but no reminders will be set.',
+      },
       done: 'Done',
       save: 'Save',
       discardQuestion: {

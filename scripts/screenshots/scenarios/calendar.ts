@@ -43,13 +43,23 @@ function createMovedEventScenarios(event: FederationEvent): Scenario[] {
 function createRemovedEventScenario(event: FederationEvent): Scenario {
   return {
     name: 'calendar-removed',
-    path: 'reminders',
+    path: 'calendar',
     storage: { ...SAMPLE_FOLLOWS, ...createPlannedEntries({ ...event, removedAt: undefined }) },
     async reachState({ waitForFirstSync, pressButton, waitForText, t }) {
       await waitForFirstSync();
+      await pressButton(t('reminder.scheduleChange.review'));
       await pressButton(t('reminder.scheduleChange.open'));
       await waitForText(t('calendar.entry.removedHint'));
     },
+  };
+}
+
+function createUnknownEventScenario(event: FederationEvent): Scenario {
+  return {
+    name: 'calendar-event-not-found',
+    path: 'more',
+    storage: { ...SAMPLE_FOLLOWS, ...createPlannedEntries({ ...event, id: 'unknown' }) },
+    reachState: createButtonSteps((t) => [t('more.reminders'), event.name]),
   };
 }
 
@@ -93,7 +103,10 @@ export function createCalendarScenarios({ events }: SampleCatalog): Scenario[] {
       events.find(({ removedAt }) => removedAt),
       (event) => [createRemovedEventScenario(event)],
     ),
-    ...createRecordScenarios('calendar-from-search', distantEvent, (event) => [createSearchScenario(event)]),
+    ...createRecordScenarios('calendar-from-search', distantEvent, (event) => [
+      createSearchScenario(event),
+      createUnknownEventScenario(event),
+    ]),
     ...createRecordScenarios('calendar-remind-me', upcomingEvents[0], ({ federationId, name }) => [
       createScenario('remind-me', createFollowsEntry([federationId]), (t) => [
         `${t('reminder.remindMe')}: ${name}`,

@@ -1,3 +1,5 @@
+import { createStoredEntry } from '../../../dev/preview/previewSession';
+import { SYNC_STATUS_STORE } from '../../../lib/sync/syncStatus';
 import { waitForSkeleton, waitForSync } from '../catalogStates';
 import {
   createButtonSteps,
@@ -10,16 +12,17 @@ import { SAMPLE_FOLLOWS, type SampleCatalog, type Scenario } from '../scenario';
 
 const SAMPLE_COACH = { ...SAMPLE_FOLLOWS, ...createLicenceEntry(45) };
 
+/** Opens the tracker from More, or the form when `storage` has no licence. */
 function createScenario(
   name: string,
   storage: Scenario['storage'],
-  getButtonNames?: GetButtonNames,
+  getButtonNames: GetButtonNames = () => [],
 ): Scenario {
   return {
     name,
-    path: 'licence',
+    path: 'more',
     storage: { ...SAMPLE_FOLLOWS, ...storage },
-    reachState: createButtonSteps(getButtonNames),
+    reachState: createButtonSteps((t) => [/vizeniz|your licence/i, ...getButtonNames(t)]),
   };
 }
 
@@ -47,9 +50,27 @@ export function createLicenceScenarios({ announcements }: SampleCatalog): Scenar
       reachState: waitForSkeleton,
     },
     createScenario('licence', SAMPLE_COACH),
-    createScenario('licence-empty', {}),
+    {
+      name: 'licence-empty',
+      path: 'licence',
+      network: 'hanging',
+      reachState: ({ waitForText, t }) => waitForText(t('licence.empty.action')),
+    },
+    {
+      name: 'licence-no-courses',
+      path: 'licence',
+      network: 'hanging',
+      storage: {
+        ...SAMPLE_COACH,
+        ...createStoredEntry(SYNC_STATUS_STORE, {
+          lastSyncedAt: new Date().toISOString(),
+          sourceStatuses: {},
+        }),
+      },
+      reachState: ({ waitForText, t }) => waitForText(t('licence.noMatching.title')),
+    },
     createScenario('licence-urgent-not-starred', createLicenceEntry(5, 'gures')),
-    createScenario('licence-today-no-courses', createLicenceEntry(0, 'kizak')),
+    createScenario('licence-today-not-monitored', createLicenceEntry(0, 'kizak')),
     createScenario('licence-expired', createLicenceEntry(-12)),
     createScenario('licence-reminders-off', {
       ...createLicenceEntry(214),
@@ -60,8 +81,8 @@ export function createLicenceScenarios({ announcements }: SampleCatalog): Scenar
       t('licence.delete'),
       t('licence.deleteQuestion.action'),
     ]),
-    createScenario('licence-form', {}, (t) => [t('licence.empty.action')]),
-    createScenario('licence-form-errors', {}, (t) => [t('licence.empty.action'), t('licence.form.save')]),
+    createScenario('licence-form', {}),
+    createScenario('licence-form-errors', {}, (t) => [t('licence.form.save')]),
     createScenario('licence-form-past-date', createLicenceEntry(-12), (t) => [t('licence.edit')]),
     createScenario('licence-form-level', SAMPLE_COACH, (t) => [
       t('licence.edit'),
@@ -72,7 +93,6 @@ export function createLicenceScenarios({ announcements }: SampleCatalog): Scenar
       t('licence.form.expiryDate.label'),
     ]),
     createScenario('licence-form-discard', {}, (t) => [
-      t('licence.empty.action'),
       t('licence.form.branchFederationId.placeholder'),
       t('licence.form.done'),
       t('common.back'),

@@ -20,7 +20,7 @@ import {
 import type { SampleCatalog, Scenario } from '../scenario';
 
 function createListScenario(name: string, storage: Scenario['storage']): Scenario {
-  return { name, path: 'reminders', storage, reachState: waitForSync };
+  return { name, path: 'more', storage, reachState: createButtonSteps((t) => [t('more.reminders')]) };
 }
 
 function createOpenCallScenarios(announcement: Announcement, events: FederationEvent[]): Scenario[] {
@@ -39,7 +39,7 @@ function createOpenCallScenarios(announcement: Announcement, events: FederationE
     createListScenario('reminders-failed', { ...storage, 'preview.reminders': 'failing' }),
     {
       ...createListScenario('reminders-undo', storage),
-      reachState: createButtonSteps((t) => [t('reminder.remove')]),
+      reachState: createButtonSteps((t) => [t('more.reminders'), t('reminder.remove')]),
     },
     { name: 'reminder-button-set', path, storage, reachState: waitForSync },
     {
