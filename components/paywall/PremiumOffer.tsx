@@ -8,41 +8,13 @@ import { useAppModel } from '../../contexts/AppModelContext';
 import { FREE_FOLLOW_LIMIT } from '../../domain/subscription';
 import type { Purchase } from '../../hooks/usePurchase';
 import { AppText } from '../AppText';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ScreenScrollView } from '../Screen';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 import { TrackHeading } from '../TrackHeading';
 import { PlanOption } from './PlanOption';
 import { PremiumBenefits } from './PremiumBenefits';
-
-const PROBLEM_STYLES = {
-  offline: { icon: 'cloud-offline', tone: 'accentText' },
-  plansFailed: { icon: 'alert-circle', tone: 'danger' },
-  noPlans: { icon: 'storefront', tone: 'general' },
-  cancelled: { icon: 'information-circle', tone: 'general' },
-  purchaseFailed: { icon: 'alert-circle', tone: 'danger' },
-  restoreFailed: { icon: 'alert-circle', tone: 'danger' },
-  nothingToRestore: { icon: 'information-circle', tone: 'general' },
-} as const;
-
-export function ProblemBanner({
-  problem,
-  onRetry,
-}: {
-  problem: keyof typeof PROBLEM_STYLES;
-  onRetry?: () => void;
-}) {
-  const { t } = useTranslation();
-  return (
-    <Banner
-      {...PROBLEM_STYLES[problem]}
-      title={t(`paywall.problem.${problem}.title`)}
-      message={t(`paywall.problem.${problem}.message`)}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
-    />
-  );
-}
+import { ProblemBanner } from './ProblemBanner';
 
 function usePlans() {
   const model = useAppModel();

@@ -17,6 +17,10 @@ export const paywallMessages = {
     alreadyPremium: 'Premium kullanıyorsunuz',
     active: 'Aboneliğiniz etkin',
     activeUntil: '{{date}} tarihine kadar etkin',
+    restoreNeeded: {
+      title: 'Aboneliğinizi bu telefona taşıyın',
+      message: 'Bütün takiplerinizden bildirim almak için satın alımınızı geri yükleyin.',
+    },
     followCompleted: '{{branchName}} takiplerinize eklendi.',
     problem: {
       offline: { title: 'Çevrimdışısınız', message: 'Planlar, internete bağlandığınızda görünür.' },
@@ -58,6 +62,10 @@ export const paywallMessages = {
     alreadyPremium: 'You have Premium',
     active: 'Your subscription is active',
     activeUntil: 'Active until {{date}}',
+    restoreNeeded: {
+      title: 'Move your subscription to this phone',
+      message: 'Restore your purchase to get notifications from all your follows.',
+    },
     followCompleted: 'You now follow {{branchName}}.',
     problem: {
       offline: { title: 'You are offline', message: 'The plans appear when you are connected.' },
