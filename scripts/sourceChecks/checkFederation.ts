@@ -51,7 +51,7 @@ async function checkJob(job: FederationJob, entry: RegistryEntry, clients: Clien
   return { job: job.name, state, recordCount: recordIds.size, problems };
 }
 
-/** Runs the three production jobs as a first crawl. As in production, only a `rendered` source gets the browser. */
+/** Runs the three production jobs as a first crawl. Only a `rendered` source gets the browser. */
 export async function checkFederation(entry: RegistryEntry, clients: Clients): Promise<JobCheck[]> {
   const { httpClient } = clients;
   return [

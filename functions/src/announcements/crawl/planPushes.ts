@@ -39,7 +39,7 @@ function planSinglePush(announcement: AnnouncementRecord, federation: Federation
   };
 }
 
-/** `announcements` are in order of publication. The oldest gives the id, which a later item then cannot change. */
+/** `announcements` are oldest first. The oldest gives the digest's id, so a later item cannot change it. */
 function planGeneralPushes(announcements: AnnouncementRecord[], federation: Federation): PlannedPush[] {
   const [oldest] = announcements;
   const newest = announcements.at(-1);
@@ -79,7 +79,7 @@ function planDeadlinePush(
   ];
 }
 
-/** Returns the pushes for the new items in `pushableIds` and for the deadlines that this run's revisions moved. */
+/** Returns the pushes for the new items in `pushableIds` and for deadlines that a revision moved. */
 export function planPushes(
   changes: readonly ItemChange[],
   pushableIds: ReadonlySet<string>,

@@ -29,7 +29,7 @@ interface Ingestion extends ListingContext {
   leadingKeys: ReadonlySet<string>;
 }
 
-/** After this many runs, an item whose page fails is stored with its listing title, and later pages are given up. */
+/** The last attempt stores an unreadable item with its listing title, and skips unreadable pages. */
 const MAX_READ_ATTEMPTS = 3;
 
 function isLastAttempt({ previous }: SourceRead): boolean {

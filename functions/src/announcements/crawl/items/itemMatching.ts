@@ -45,7 +45,7 @@ function compareItems(
     if (overlap === 1) return 'same';
     return hasSimilarText || !listing.isContinuous ? 'sameIfMoved' : 'different';
   }
-  // Weekly items share a title and often a text. Only a migration can have changed the date, to that of the import.
+  // Weekly items share a title and often a text. Only a migration can change an item's date.
   if (!isUndated) return hasSameText && !listing.isContinuous ? 'sameIfMoved' : 'different';
 
   if (hasSameText && (!listing.isContinuous || isListedIn(stored, listing.allListedKeys))) return 'same';

@@ -4,7 +4,7 @@ import { createItemRepository } from '../state/itemRepository';
 import { PARTITIONS } from '../state/storedItem';
 import { updateAnalysis } from './analyzeItems';
 
-/** Analyses every stored item again, one partition at a time. It sends no request, sets no `revisedAt` and pushes nothing. */
+/** Analyses every stored item again, one partition at a time, with no request, `revisedAt` or push. */
 export async function reclassifyItems({ federationId, store, state, logger }: CrawlRun): Promise<void> {
   let changedCount = 0;
   for (const partition of PARTITIONS) {

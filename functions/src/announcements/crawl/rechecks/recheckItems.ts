@@ -7,13 +7,12 @@ import type { CrawlRun } from '../CrawlRun';
 import {
   applyReading,
   differsFromBaseline,
-  findBaseline,
   isTemplateChange,
   movesDeadline,
   setBaseline,
   type Reading,
 } from '../items/revisions';
-import { isListedIn, markPresent, PAGE_ROUTE, type StoredItem } from '../state/storedItem';
+import { isListedIn, markPresent, type StoredItem } from '../state/storedItem';
 import { checkItem, type ItemCheck } from './checkItem';
 import { getDueIds, isMonitored } from './recheckSchedule';
 

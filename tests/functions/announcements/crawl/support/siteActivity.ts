@@ -12,7 +12,7 @@ const BURST_ITEM_COUNT = 12;
 /** Older items leave the 30 monitored days before the test ends. */
 const MAX_EDITED_AGE_DAYS = 25;
 
-/** Returns the random events of one site. It records the titles whose deadline it moves in `movedDeadlineTitles`. */
+/** Returns the random events of one site. */
 export function createSiteActivity(site: SimulatedSite, random: Random, context: CrawlContext) {
   const movedDeadlineTitles: string[] = [];
   let remainingOutageHours = 0;
