@@ -3,7 +3,6 @@ import { CATEGORIES } from './announcement';
 import { idSchema } from './primitives';
 
 export const PUSH_TOPICS = [...CATEGORIES, 'documents'] as const;
-export type PushTopic = (typeof PUSH_TOPICS)[number];
 
 /** Android notification channel ids. */
 export const PUSH_CHANNEL_ID = 'announcements';

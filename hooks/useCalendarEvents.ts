@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppModel } from '../contexts/AppModelContext';
+import { getIsoYear } from '../domain/isoDates';
 import {
   adjustFilterToEvent,
   getYearOptions,
@@ -10,7 +11,6 @@ import {
   selectEvents,
   type CalendarFilter,
 } from '../lib/calendar/eventSelection';
-import { getDateYear } from '../lib/calendar/localDates';
 import { useFederationEvent } from './useFederationEvent';
 import { useFollowedIds } from './useFederations';
 import { useToday } from './useToday';
@@ -36,7 +36,7 @@ export function useCalendarEvents(chosenFilter: CalendarFilter, focusedEventId: 
   const focusedEvent = useFederationEvent(focusedEventId);
   const followedIds = useFollowedIds();
   const plannedRemovedIds = usePlannedRemovedIds();
-  const currentYear = getDateYear(useToday());
+  const currentYear = getIsoYear(useToday());
 
   return useMemo(() => {
     const filter = focusedEvent ? adjustFilterToEvent(chosenFilter, focusedEvent, followedIds) : chosenFilter;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAppModel } from '../contexts/AppModelContext';
-import { getIstanbulDate } from '../lib/feed/announcementDates';
+import { getIstanbulDate } from '../domain/isoDates';
 import type { Licence } from '../lib/licence/licence';
 import { selectMatchingCourses } from '../lib/licence/matchingCourses';
 import { useNow } from './useNow';

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useAppModel } from '../contexts/AppModelContext';
-import { getIstanbulDate } from '../lib/feed/announcementDates';
+import { getIstanbulDate } from '../domain/isoDates';
 import { loadFoldedPages } from '../lib/search/documentPages';
 import { searchCatalog } from '../lib/search/searchCatalog';
 import { parseQuery } from '../lib/search/searchText';

@@ -15,4 +15,3 @@ export function createToasts() {
     dismissToast: () => store.setState(null, true),
   };
 }
-export type Toasts = ReturnType<typeof createToasts>;

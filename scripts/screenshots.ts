@@ -1,7 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { LOOPBACK_HOST } from '../dev/emulators/settings';
 import { createServiceGroup } from '../dev/launcher/serviceGroup';
-import { METRO_PORTS } from '../dev/launcher/settings';
 import { launchBrowser } from '../dev/preview/previewSession';
 import { startPreview } from '../dev/preview/startPreview';
 import { captureScenario, VARIANTS } from './screenshots/captureScenario';
@@ -14,7 +13,7 @@ import { createPlannerScenarios } from './screenshots/scenarios/planner';
 const USAGE = `Usage: npm run screenshots -- [NAME_PREFIX...] [--variant NAME]... [--attach]
 
   --variant NAME  One of: ${Object.keys(VARIANTS).join(', ')}. The default is all of them.
-  --attach        Use the backend and the browser preview of a running "npm run dev".`;
+  --attach        Use the data of a running "npm run dev" instead of crawling first.`;
 
 const { values: options, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -34,21 +33,16 @@ const services = createServiceGroup();
 const interruptController = new AbortController();
 for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => interruptController.abort());
 
-async function startOwnEnvironment() {
-  const backendAddress = await startSampleBackend(services, interruptController.signal);
-  const preview = await startPreview('production');
-  services.addService('The browser preview', preview);
-  return { backendAddress, url: preview.url };
-}
-
 try {
-  const environment = options.attach
-    ? { backendAddress: DEV_BACKEND_ADDRESS, url: `http://${LOOPBACK_HOST}:${METRO_PORTS.browser}` }
-    : await startOwnEnvironment();
+  const backendAddress = options.attach
+    ? DEV_BACKEND_ADDRESS
+    : await startSampleBackend(services, interruptController.signal);
+  const server = await startPreview('production');
+  services.addService('The browser preview', server);
   const browser = await launchBrowser();
   services.addService('Chromium', { stop: () => browser.close() });
 
-  const catalog = await readSampleCatalog(environment.backendAddress);
+  const catalog = await readSampleCatalog(backendAddress);
   const scenarios = [
     createAnnouncementScenarios,
     createLibraryScenarios,
@@ -61,19 +55,30 @@ try {
     );
   if (scenarios.length === 0) throw new Error(`No scenario name starts with: ${namePrefixes.join(', ')}`);
 
-  for (const [variantName, variant] of variants) {
-    for (const scenario of scenarios) {
+  const captures = variants
+    .flatMap(([variantName, variant]) =>
+      scenarios.map((scenario) => ({
+        scenario,
+        variant,
+        outputPath: `screenshots/${variantName}/${scenario.name}.png`,
+      })),
+    )
+    .values();
+
+  // The workers share one iterator, so each capture runs once.
+  async function runWorker(): Promise<void> {
+    for (const { scenario, variant, outputPath } of captures) {
       interruptController.signal.throwIfAborted();
-      const outputPath = `screenshots/${variantName}/${scenario.name}.png`;
-      console.log(outputPath);
-      await captureScenario({ ...environment, browser }, scenario, variant, outputPath).catch(
-        (error: unknown) => {
-          console.error(`  Failed: ${String(error)}`);
-          process.exitCode = 1;
-        },
-      );
+      try {
+        await captureScenario({ browser, url: server.url, backendAddress }, scenario, variant, outputPath);
+        console.log(outputPath);
+      } catch (error) {
+        console.error(`${outputPath} failed: ${String(error)}`);
+        process.exitCode = 1;
+      }
     }
   }
+  await Promise.all(Array.from({ length: availableParallelism() }, runWorker));
 } finally {
   await services.stopServices();
 }

@@ -16,11 +16,11 @@ import { Screen, ScreenScrollView, ScreenSection } from '../../components/Screen
 import { CatalogPlaceholder } from '../../components/sync/CatalogPlaceholder';
 import { DataAgeBanner } from '../../components/sync/DataAgeBanner';
 import { useAppModel } from '../../contexts/AppModelContext';
+import { getIsoYear } from '../../domain/isoDates';
 import { useCalendarEvents } from '../../hooks/useCalendarEvents';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useToday } from '../../hooks/useToday';
 import type { CalendarFilter } from '../../lib/calendar/eventSelection';
-import { getDateYear } from '../../lib/calendar/localDates';
 import type { TabScreenProps } from '../routes';
 
 /** The list opens at today, and that position is only known once every event is there. */
@@ -33,7 +33,7 @@ function useHasAllEvents(): boolean {
 
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>) {
   const { t } = useTranslation();
-  const currentYear = getDateYear(useToday());
+  const currentYear = getIsoYear(useToday());
   const hasAllEvents = useHasAllEvents();
   const refreshControl = useSyncRefreshControl();
   const [chosenFilter, setChosenFilter] = useState<CalendarFilter>({

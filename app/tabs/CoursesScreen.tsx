@@ -10,10 +10,10 @@ import { Pill, PillRow } from '../../components/Pill';
 import { LIST_ITEM_STYLE, Screen } from '../../components/Screen';
 import { DataAgeBanner } from '../../components/sync/DataAgeBanner';
 import { useAppModel } from '../../contexts/AppModelContext';
+import { getIstanbulDate } from '../../domain/isoDates';
 import { useFederation } from '../../hooks/useFederations';
 import { useLicenceBranchId } from '../../hooks/useLicenceBranchId';
 import { useNow } from '../../hooks/useNow';
-import { getIstanbulDate } from '../../lib/feed/announcementDates';
 import { COURSE_VIEWS, selectCourses, type CourseView } from '../../lib/feed/courseSelection';
 
 const VIEW_LABEL_KEYS = {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getIsoYear } from '../../domain/isoDates';
 import type { CalendarSelection } from '../../hooks/useCalendarEvents';
 import { useFederation, useFollowedIds } from '../../hooks/useFederations';
 import { useToday } from '../../hooks/useToday';
 import type { CalendarFilter } from '../../lib/calendar/eventSelection';
-import { getDateYear } from '../../lib/calendar/localDates';
 import { FederationFilterSheet } from '../federations/FederationFilterSheet';
 import { Pill, PillRow } from '../Pill';
 import { YearSheet } from './YearSheet';
@@ -55,7 +55,7 @@ function ScopePills({ selection, onChange }: CalendarFilterProps) {
 
 export function CalendarFilterBar({ selection, onChange }: CalendarFilterProps) {
   const { t } = useTranslation();
-  const currentYear = getDateYear(useToday());
+  const currentYear = getIsoYear(useToday());
   const federationLabel = useFederationLabel(selection);
   const [openSheet, setOpenSheet] = useState<'year' | 'federations'>();
   const closeSheet = () => setOpenSheet(undefined);

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FederationEvent } from '../../domain/event';
+import { countDaysBetween } from '../../domain/isoDates';
 import { useCalendarWrite } from '../../hooks/useCalendarWrite';
 import { useWrittenEntry } from '../../hooks/useFederationEvent';
 import { usePendingReminder } from '../../hooks/usePendingReminders';
 import { useToday } from '../../hooks/useToday';
 import { getEntryState } from '../../lib/calendar/addedEvents';
-import { countDaysBetween } from '../../lib/calendar/localDates';
 import { Button } from '../Button';
 import type { EventSheetState } from './EventSheet';
 

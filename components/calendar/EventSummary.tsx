@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { getFederationIcon } from '../../constants/federationIcons';
 import { GAP } from '../../constants/theme';
 import type { FederationEvent } from '../../domain/event';
+import { getIsoYear } from '../../domain/isoDates';
 import { useFederation } from '../../hooks/useFederations';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { formatEventDates } from '../../lib/calendar/eventDates';
-import { getDateYear } from '../../lib/calendar/localDates';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
 import { DateTile } from '../DateTile';
@@ -49,7 +49,7 @@ export function EventSummary({ event }: { event: FederationEvent }) {
   const today = useToday();
   const { federationId, name, place, startDate, endDate, removedAt } = event;
   const federation = useFederation(federationId);
-  const dates = formatEventDates(event, formatters, getDateYear(today));
+  const dates = formatEventDates(event, formatters, getIsoYear(today));
 
   return (
     <View style={styles.row}>

@@ -1,5 +1,5 @@
+import { getIstanbulDate } from '../../domain/isoDates';
 import type { SourceJob } from '../../domain/sourceStatus';
-import { getLocalDate } from '../sites/content/dates';
 import {
   COACH_REGULATION_TITLE,
   LICENCE_REGULATION_TITLE,
@@ -33,7 +33,7 @@ export function applySampleRevisions({ getSite }: SiteSimulator, now: Date): Job
   const site = getSite('yuzme');
   const seminars = site.listItems().filter(({ category }) => category === 'seminar');
   site.reviseItem(getCyclicElement(seminars, 0).id);
-  const upcomingEvents = site.listEvents().filter(({ startDate }) => startDate > getLocalDate(now));
+  const upcomingEvents = site.listEvents().filter(({ startDate }) => startDate > getIstanbulDate(now));
   site.moveEvent(getCyclicElement(upcomingEvents, 0).id, EVENT_POSTPONEMENT_DAYS);
   site.cancelEvent(getCyclicElement(upcomingEvents, 2).id);
 

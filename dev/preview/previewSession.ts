@@ -89,9 +89,6 @@ export async function openSession({ browser, url, backendAddress }: Preview, opt
     },
   );
 
-  // Without Metro's socket, a source change cannot reload the page in the middle of a session.
-  await context.routeWebSocket(/\/(hot|message)/, () => undefined);
-
   const page = await context.newPage();
   const consoleErrors: string[] = [];
   page.on('pageerror', ({ message }) => consoleErrors.push(message));

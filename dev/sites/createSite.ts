@@ -1,8 +1,8 @@
+import { getIstanbulDate } from '../../domain/isoDates';
 import { addInitialItems } from './announcements/addInitialItems';
 import { createItemControls } from './announcements/itemControls';
 import { createEventControls } from './calendar/eventControls';
 import { generateEvents } from './calendar/generateEvents';
-import { getLocalDate } from './content/dates';
 import { getSport } from './content/sports/getSport';
 import { createDocumentControls } from './documents/documentControls';
 import { generateDocuments } from './documents/generateDocuments';
@@ -37,7 +37,7 @@ export function createSite(definition: SiteDefinition, seed: number | string, ge
     seed,
     sport,
     getCurrentTime,
-    startDate: getLocalDate(getCurrentTime()),
+    startDate: getIstanbulDate(getCurrentTime()),
   });
   const handleRequest: RequestHandler = (url, request) => handleSiteRequest(site, url, request.headers);
 

@@ -1,6 +1,7 @@
 import type { FederationEvent } from '../../domain/event';
+import { shiftDate } from '../../domain/isoDates';
 import type { IsoDate } from '../../domain/primitives';
-import { getDateMonth, shiftDate } from './localDates';
+import { getDateMonth } from './localDates';
 
 /** A league that began months ago is still under way, but opening the list there would hide this week. */
 const MAX_ONGOING_AGE_DAYS = 7;

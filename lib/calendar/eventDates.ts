@@ -1,6 +1,7 @@
 import type { FederationEvent } from '../../domain/event';
+import { getIsoYear } from '../../domain/isoDates';
 import type { Formatters } from '../i18n/formatters';
-import { getDateMonth, getDateYear } from './localDates';
+import { getDateMonth } from './localDates';
 
 export type EventDates = Pick<FederationEvent, 'startDate' | 'endDate'>;
 
@@ -15,12 +16,12 @@ export function hasSameDates(left: EventDates, right: EventDates): boolean {
 export function formatEventDates(
   { startDate, endDate }: EventDates,
   { formatDate }: Formatters,
-  currentYear = getDateYear(startDate),
+  currentYear = getIsoYear(startDate),
 ): string {
-  if (getDateYear(startDate) !== getDateYear(endDate)) {
+  if (getIsoYear(startDate) !== getIsoYear(endDate)) {
     return `${formatDate(startDate, 'd MMMM yyyy')} – ${formatDate(endDate, 'd MMMM yyyy')}`;
   }
-  const endLabel = formatDate(endDate, getDateYear(endDate) === currentYear ? 'd MMMM' : 'd MMMM yyyy');
+  const endLabel = formatDate(endDate, getIsoYear(endDate) === currentYear ? 'd MMMM' : 'd MMMM yyyy');
   if (startDate === endDate) return endLabel;
   return getDateMonth(startDate) === getDateMonth(endDate)
     ? `${formatDate(startDate, 'd')}–${endLabel}`

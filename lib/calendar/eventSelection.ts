@@ -1,5 +1,5 @@
 import type { FederationEvent } from '../../domain/event';
-import { getDateYear } from './localDates';
+import { getIsoYear } from '../../domain/isoDates';
 
 export interface CalendarFilter {
   year: number;
@@ -16,7 +16,7 @@ export function resolveFederationIds(
 
 /** An event that runs over New Year belongs to both years. */
 export function isInYear(event: FederationEvent, year: number): boolean {
-  return event.year === year || getDateYear(event.endDate) === year;
+  return event.year === year || getIsoYear(event.endDate) === year;
 }
 
 /** Returns `filter` with the smallest change that makes it match `event`. */
@@ -61,7 +61,7 @@ export function getYearOptions(
   const countEvent = (year: number) => eventCounts.set(year, (eventCounts.get(year) ?? 0) + 1);
   for (const { year, endDate } of events) {
     countEvent(year);
-    if (getDateYear(endDate) !== year) countEvent(getDateYear(endDate));
+    if (getIsoYear(endDate) !== year) countEvent(getIsoYear(endDate));
   }
   return [...eventCounts]
     .map(([year, eventCount]) => ({ year, eventCount }))

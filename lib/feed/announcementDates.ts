@@ -1,25 +1,12 @@
-import { addHours, differenceInCalendarDays, parseISO } from 'date-fns';
 import type { Announcement } from '../../domain/announcement';
+import { countDaysBetween, formatIstanbulTime, getIstanbulDate } from '../../domain/isoDates';
 import type { IsoDate } from '../../domain/primitives';
 
-/** Türkiye has no daylight saving time. */
-const ISTANBUL_OFFSET_HOURS = 3;
 const URGENT_DAY_COUNT = 3;
-
-function formatIstanbulTime(time: Date | string): string {
-  return addHours(time, ISTANBUL_OFFSET_HOURS).toISOString();
-}
-
-/** Deadlines are days in Türkiye, wherever the phone is. */
-export function getIstanbulDate(time: Date | string): IsoDate {
-  return formatIstanbulTime(time).slice(0, 10);
-}
 
 /** Returns the day of an announcement whose source gave no time of day, which is stored as midnight in Türkiye. */
 export function getDateOnlyPublication({ publishedAt }: Announcement): IsoDate | undefined {
-  return formatIstanbulTime(publishedAt).endsWith('T00:00:00.000Z')
-    ? getIstanbulDate(publishedAt)
-    : undefined;
+  return formatIstanbulTime(publishedAt).endsWith('T00:00:00') ? getIstanbulDate(publishedAt) : undefined;
 }
 
 export interface DeadlineStatus {
@@ -27,8 +14,9 @@ export interface DeadlineStatus {
   remainingDayCount: number;
 }
 
+/** A deadline is a day in Türkiye, wherever the phone is. */
 export function getDeadlineStatus(deadline: IsoDate, now: Date): DeadlineStatus {
-  const remainingDayCount = differenceInCalendarDays(parseISO(deadline), parseISO(getIstanbulDate(now)));
+  const remainingDayCount = countDaysBetween(getIstanbulDate(now), deadline);
   if (remainingDayCount < 0) return { state: 'closed', remainingDayCount };
   if (remainingDayCount === 0) return { state: 'today', remainingDayCount };
   return { state: remainingDayCount <= URGENT_DAY_COUNT ? 'urgent' : 'open', remainingDayCount };

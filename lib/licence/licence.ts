@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { countDaysBetween } from '../../domain/isoDates';
 import { idSchema, isoDateSchema, type IsoDate } from '../../domain/primitives';
-import { countDaysBetween } from '../calendar/localDates';
 import type { StoreDefinition } from '../storage/persistedStore';
 
 export const LICENCE_LEVELS = ['1', '2', '3', '4', '5'] as const;

@@ -1,6 +1,6 @@
 import type { Announcement } from '../../domain/announcement';
+import { shiftDate } from '../../domain/isoDates';
 import type { IsoDate } from '../../domain/primitives';
-import { shiftDate } from '../calendar/localDates';
 import { hasOpenDeadline } from '../feed/announcementDates';
 import { compareDeadlines, isCoachAnnouncement } from '../feed/courseSelection';
 import type { LicenceInput } from './licence';

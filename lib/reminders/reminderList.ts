@@ -1,6 +1,6 @@
+import { shiftDate } from '../../domain/isoDates';
 import type { NotificationTarget } from '../../domain/notification';
 import type { IsoDate, Timestamp } from '../../domain/primitives';
-import { shiftDate } from '../calendar/localDates';
 import type { Licence } from '../licence/licence';
 import { getReminderTime } from './reminderTimes';
 import type { ReminderTarget, StoredReminder } from './storedReminders';

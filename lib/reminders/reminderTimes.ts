@@ -1,6 +1,7 @@
 import { isAfter, isSameYear, parseISO, setHours } from 'date-fns';
+import { shiftDate } from '../../domain/isoDates';
 import type { IsoDate } from '../../domain/primitives';
-import { getLocalDate, shiftDate } from '../calendar/localDates';
+import { getLocalDate } from '../calendar/localDates';
 import { getDeadlineStatus } from '../feed/announcementDates';
 import type { Formatters } from '../i18n/formatters';
 

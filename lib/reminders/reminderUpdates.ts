@@ -1,7 +1,7 @@
 import type { Announcement } from '../../domain/announcement';
 import type { FederationEvent } from '../../domain/event';
+import { shiftDate } from '../../domain/isoDates';
 import type { IsoDate } from '../../domain/primitives';
-import { shiftDate } from '../calendar/localDates';
 import { clampReminderDate, getEarliestReminderDate } from './reminderTimes';
 import type { StoredReminder } from './storedReminders';
 

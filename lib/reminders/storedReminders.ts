@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Announcement } from '../../domain/announcement';
 import type { FederationEvent } from '../../domain/event';
+import { countDaysBetween, shiftDate } from '../../domain/isoDates';
 import { idSchema, isoDateSchema, type IsoDate } from '../../domain/primitives';
-import { countDaysBetween, shiftDate } from '../calendar/localDates';
 import type { StoreDefinition } from '../storage/persistedStore';
 
 export const EVENT_OFFSET_DAYS = [1, 3, 7];

@@ -1,8 +1,7 @@
 import { createStoredEntry, type PreviewSession } from '../../dev/preview/previewSession';
 import type { FederationEvent } from '../../domain/event';
+import { countDaysBetween, getIstanbulDate, shiftDate } from '../../domain/isoDates';
 import { ADDED_EVENTS_STORE, createAddedEvent } from '../../lib/calendar/addedEvents';
-import { countDaysBetween, shiftDate } from '../../lib/calendar/localDates';
-import { getIstanbulDate } from '../../lib/feed/announcementDates';
 import { createLicence, LICENCE_STORE } from '../../lib/licence/licence';
 import { createEventReminder, REMINDERS_STORE } from '../../lib/reminders/storedReminders';
 import type { Scenario } from './scenario';

@@ -9,8 +9,8 @@ import {
   type ExpoCalendarEvent,
 } from 'expo-calendar';
 import { THEME_COLORS } from '../../constants/theme';
+import { shiftDate } from '../../domain/isoDates';
 import type { EventDates } from '../../lib/calendar/eventDates';
-import { shiftDate } from '../../lib/calendar/localDates';
 import { commonMessages } from '../../lib/i18n/messages/common';
 import type { CalendarEntry, DeviceCalendar, WrittenEntry } from './DeviceCalendar';
 

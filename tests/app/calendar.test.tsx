@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { shiftDate } from '../../lib/calendar/localDates';
+import { shiftDate } from '../../domain/isoDates';
 import { REMOVED_AT } from '../support/plannerRecords';
 import { buildEvent } from '../support/records';
 import {

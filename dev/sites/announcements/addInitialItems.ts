@@ -1,4 +1,5 @@
-import { createLocalTime, MINUTE_MS, shiftDate } from '../content/dates';
+import { shiftDate } from '../../../domain/isoDates';
+import { createLocalTime, MINUTE_MS } from '../content/dates';
 import { COACH_NOTICES } from '../content/templates/coachNotices';
 import { EVENT_POSTER } from '../content/templates/competitionNews';
 import type { ItemTemplate } from '../content/templates/ItemTemplate';

@@ -1,5 +1,5 @@
+import { getIstanbulDate, shiftDate } from '../../../domain/isoDates';
 import type { IsoDate } from '../../../domain/primitives';
-import { getLocalDate, shiftDate } from '../content/dates';
 import type { ItemTemplate } from '../content/templates/ItemTemplate';
 import { createSlug, fillPlaceholders, selectAlternatives } from '../content/templateText';
 import { createRandom, type Random } from '../random';
@@ -46,7 +46,7 @@ export function addItem(site: SiteState, plan: ItemPlan): SiteItem {
   const { template, publishedAt } = plan;
   const id = String(FIRST_ITEM_ID + site.items.length);
   const random = createRandom(site.seed, site.federation.id, 'item', id);
-  const publicationDate = getLocalDate(publishedAt);
+  const publicationDate = getIstanbulDate(publishedAt);
   const deadline = plan.deadline ?? selectDeadline(site, template, publicationDate, random);
   const variables = {
     ...createItemVariables(site, shiftDate(deadline, random.getInteger(6, 16)), random),

@@ -1,4 +1,4 @@
-import { formatLocalTime } from '../content/dates';
+import { formatIstanbulTime } from '../../../domain/isoDates';
 import { escapeHtml } from '../pages/html';
 import { renderJson, type Route, type SiteResponse } from '../server/Route';
 import { getItemPath, resolveUrl, SOURCE_PATHS } from '../sitePaths';
@@ -19,9 +19,9 @@ function formatGmtTime(time: Date): string {
 function createWordpressPost(site: SiteState, item: SiteItem) {
   return {
     id: Number(item.id),
-    date: formatLocalTime(item.publishedAt),
+    date: formatIstanbulTime(item.publishedAt),
     date_gmt: formatGmtTime(item.publishedAt),
-    modified: formatLocalTime(item.modifiedAt),
+    modified: formatIstanbulTime(item.modifiedAt),
     modified_gmt: formatGmtTime(item.modifiedAt),
     slug: item.slug,
     status: 'publish',
@@ -57,7 +57,7 @@ function renderNewsApi(site: SiteState): SiteResponse {
     headline: item.title,
     slug: item.slug,
     content: renderItemBody(site, item),
-    publishDate: formatLocalTime(item.publishedAt),
+    publishDate: formatIstanbulTime(item.publishedAt),
   }));
   return renderJson({ success: true, data });
 }

@@ -1,7 +1,8 @@
 import type { Category, RefereeTopic } from '../../../domain/announcement';
+import { getIstanbulDate, shiftDate } from '../../../domain/isoDates';
 import type { IsoDate, Timestamp } from '../../../domain/primitives';
 import type { SourceSection } from '../../../functions/src/announcements/article';
-import { formatDayAndMonth, getLocalDate, shiftDate } from '../content/dates';
+import { formatDayAndMonth } from '../content/dates';
 import type { ItemTemplate } from '../content/templates/ItemTemplate';
 import { createRandom, getCyclicElement } from '../random';
 import { getItemPath, resolveUrl } from '../sitePaths';
@@ -97,7 +98,7 @@ export function createItemControls(site: SiteState) {
     /** Appends a sentence to the body. The title, URL and publication time stay the same. */
     reviseItem(id: string): ItemTruth {
       const item = getRecordById(site.items, id);
-      const revisionDay = formatDayAndMonth(getLocalDate(site.getCurrentTime()));
+      const revisionDay = formatDayAndMonth(getIstanbulDate(site.getCurrentTime()));
       const note = getCyclicElement(REVISION_NOTES, item.revisionCount);
       return applyRevision(item, { body: `${item.body} Güncelleme (${revisionDay}): ${note}`.trim() });
     },

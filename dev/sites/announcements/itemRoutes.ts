@@ -1,10 +1,5 @@
-import {
-  formatClockTime,
-  formatLocalTime,
-  formatLongDate,
-  formatNumericDate,
-  getLocalDate,
-} from '../content/dates';
+import { formatIstanbulTime, getIstanbulDate } from '../../../domain/isoDates';
+import { formatClockTime, formatLongDate, formatNumericDate } from '../content/dates';
 import type { Paragraph } from '../files/paragraph';
 import { createTextPdf } from '../files/pdf';
 import { escapeHtml, renderLink, renderTable } from '../pages/html';
@@ -31,11 +26,11 @@ export function renderItemBody(site: SiteState, item: SiteItem): string {
 }
 
 function renderPublicationTime({ profile }: SiteState, { publishedAt }: SiteItem): string {
-  const date = getLocalDate(publishedAt);
+  const date = getIstanbulDate(publishedAt);
   const clockTime = formatClockTime(publishedAt);
   return profile.platform === 'tables'
     ? `<span class="tarih">${formatNumericDate(date)} ${clockTime}</span>`
-    : `<time datetime="${formatLocalTime(publishedAt)}+03:00">${formatLongDate(date)} ${clockTime}</time>`;
+    : `<time datetime="${formatIstanbulTime(publishedAt)}+03:00">${formatLongDate(date)} ${clockTime}</time>`;
 }
 
 function renderItemPage(site: SiteState, item: SiteItem): SiteResponse {

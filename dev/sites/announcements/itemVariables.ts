@@ -1,6 +1,7 @@
+import { shiftDate } from '../../../domain/isoDates';
 import type { IsoDate } from '../../../domain/primitives';
 import type { SiteEvent } from '../calendar/generateEvents';
-import { formatDateRange, formatDayAndMonth, getDateParts, shiftDate } from '../content/dates';
+import { formatDateRange, formatDayAndMonth, getDateParts } from '../content/dates';
 import { createPersonName } from '../content/personNames';
 import type { TemplateVariables } from '../content/templateText';
 import type { Random } from '../random';

@@ -1,4 +1,5 @@
-import { formatLongDate, formatNumericDate, getDateParts, getLocalDate } from '../content/dates';
+import { getIstanbulDate } from '../../../domain/isoDates';
+import { formatLongDate, formatNumericDate, getDateParts } from '../content/dates';
 import { escapeHtml, renderLink } from '../pages/html';
 import { renderViewCounter } from '../pages/layout';
 import { getItemPath } from '../sitePaths';
@@ -19,30 +20,30 @@ function renderItemLink(site: SiteState, item: SiteItem, text = item.title): str
 
 function renderCard(site: SiteState, item: SiteItem): string {
   return `<div class="kart"><h3>${renderItemLink(site, item)}</h3>
-    <div class="meta"><span>${formatLongDate(getLocalDate(item.publishedAt))}</span> ${renderViewCounter(site, Number(item.id))}</div>
+    <div class="meta"><span>${formatLongDate(getIstanbulDate(item.publishedAt))}</span> ${renderViewCounter(site, Number(item.id))}</div>
     <p>${escapeHtml(getExcerpt(item))}</p></div>`;
 }
 
 /** The date is a three-part badge, and the only link says "Devamı". */
 function renderBadgeCard(site: SiteState, item: SiteItem): string {
-  const { day, monthName, year } = getDateParts(getLocalDate(item.publishedAt));
+  const { day, monthName, year } = getDateParts(getIstanbulDate(item.publishedAt));
   return `<div class="kart"><div class="meta"><b>${day}</b> <span>${monthName.slice(0, 3)}</span> <span>${year}</span></div>
     <h3>${escapeHtml(item.title)}</h3><p>${escapeHtml(getExcerpt(item))}</p>${renderItemLink(site, item, 'Devamı')}</div>`;
 }
 
 function renderTableRow(site: SiteState, item: SiteItem): string {
   return `<tr><td><table width="100%"><tr>
-    <td width="90"><font size="2">${formatNumericDate(getLocalDate(item.publishedAt))}</font></td>
+    <td width="90"><font size="2">${formatNumericDate(getIstanbulDate(item.publishedAt))}</font></td>
     <td><b>${renderItemLink(site, item)}</b></td></tr></table></td></tr>`;
 }
 
 function renderHeadingBlock(site: SiteState, item: SiteItem): string {
   return `<div class="kart"><h3>${escapeHtml(item.title)}</h3>
-    <div class="meta">${formatNumericDate(getLocalDate(item.publishedAt))}</div>${renderItemBody(site, item)}</div>`;
+    <div class="meta">${formatNumericDate(getIstanbulDate(item.publishedAt))}</div>${renderItemBody(site, item)}</div>`;
 }
 
 function renderFileRow(site: SiteState, item: SiteItem): string {
-  const { day, month, year } = getDateParts(getLocalDate(item.publishedAt));
+  const { day, month, year } = getDateParts(getIstanbulDate(item.publishedAt));
   return `<li>${renderItemLink(site, item)} <small>${day}/${month}/${year}</small></li>`;
 }
 

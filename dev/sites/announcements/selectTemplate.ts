@@ -1,4 +1,4 @@
-import { getLocalDate } from '../content/dates';
+import { getIstanbulDate } from '../../../domain/isoDates';
 import { COACH_NOTICES } from '../content/templates/coachNotices';
 import { COMPETITION_NEWS } from '../content/templates/competitionNews';
 import { FEDERATION_NEWS } from '../content/templates/federationNews';
@@ -20,7 +20,8 @@ export function isTemplateSuitable(site: SiteState, template: ItemTemplate, publ
   if (sportKinds && !sportKinds.includes(site.sport.kind)) return false;
   const eventVariableName = EVENT_PLACEHOLDER_PATTERN.exec(title + body)?.[1];
   return (
-    !eventVariableName || getEventVariables(site, getLocalDate(publishedAt))[eventVariableName] !== undefined
+    !eventVariableName ||
+    getEventVariables(site, getIstanbulDate(publishedAt))[eventVariableName] !== undefined
   );
 }
 

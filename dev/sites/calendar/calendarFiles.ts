@@ -1,5 +1,6 @@
 import { parseISO } from 'date-fns';
-import { formatDateRange, formatNumericDate, getDateParts, shiftDate } from '../content/dates';
+import { shiftDate } from '../../../domain/isoDates';
+import { formatDateRange, formatNumericDate, getDateParts } from '../content/dates';
 import { createDocx } from '../files/docx';
 import { createTablePdf } from '../files/pdf';
 import { createSpreadsheet, type SpreadsheetCell } from '../files/spreadsheet';

@@ -1,4 +1,4 @@
-import { shiftDate } from '../content/dates';
+import { shiftDate } from '../../../domain/isoDates';
 import { getRecordById, type SiteState } from '../SiteState';
 import type { SiteEvent } from './generateEvents';
 

@@ -1,5 +1,6 @@
+import { shiftDate } from '../../../domain/isoDates';
 import type { IsoDate } from '../../../domain/primitives';
-import { getDateParts, shiftDate } from '../content/dates';
+import { getDateParts } from '../content/dates';
 import type { Sport } from '../content/sports/Sport';
 import { createRandom, getCyclicElement, type Random } from '../random';
 import type { SiteContext } from '../SiteState';

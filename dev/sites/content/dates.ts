@@ -1,32 +1,19 @@
+import { formatIstanbulTime } from '../../../domain/isoDates';
 import type { IsoDate } from '../../../domain/primitives';
 import { getCyclicElement } from '../random';
 
 export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Türkiye stays at UTC+3 all year. */
 const UTC_OFFSET_MS = 3 * 60 * MINUTE_MS;
 
 const MONTH_NAMES = 'Ocak Şubat Mart Nisan Mayıs Haziran Temmuz Ağustos Eylül Ekim Kasım Aralık'.split(' ');
 
-/** Returns the time in Türkiye as `YYYY-MM-DDTHH:mm:ss`. */
-export function formatLocalTime(time: Date): string {
-  return new Date(time.getTime() + UTC_OFFSET_MS).toISOString().slice(0, 19);
-}
-
-export function getLocalDate(time: Date): IsoDate {
-  return formatLocalTime(time).slice(0, 10);
-}
-
 export function formatClockTime(time: Date): string {
-  return formatLocalTime(time).slice(11, 16);
+  return formatIstanbulTime(time).slice(11, 16);
 }
 
 export function createLocalTime(date: IsoDate, minuteOfDay = 0): Date {
   return new Date(Date.parse(date) - UTC_OFFSET_MS + minuteOfDay * MINUTE_MS);
-}
-
-export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function getDateParts(date: IsoDate) {

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../../../domain/announcement';
+import { getIstanbulDate } from '../../../domain/isoDates';
 import { SOURCE_JOBS } from '../../../domain/sourceStatus';
-import { getLocalDate } from '../content/dates';
 import type { SimulatedSite } from '../createSite';
 import { escapeHtml, renderLink } from '../pages/html';
 import { CALENDAR_PATH } from '../sitePaths';
@@ -59,7 +59,7 @@ function listItemRows(site: SimulatedSite): RecordRow[] {
     return {
       ...item,
       details: [
-        getLocalDate(new Date(item.publishedAt)),
+        getIstanbulDate(new Date(item.publishedAt)),
         item.category,
         item.deadline && `deadline ${item.deadline}`,
         item.revisionCount > 0 && 'revised',

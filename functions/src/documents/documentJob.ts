@@ -1,10 +1,10 @@
 import type { Federation } from '../../../domain/federation';
+import { getIstanbulDate } from '../../../domain/isoDates';
 import type { ChangeSet } from '../catalog/CatalogStore';
 import type { FederationJob } from '../jobs/FederationJob';
 import { createOutboxWrite } from '../notifications/pushRequest';
 import { getFailureState } from '../sources/failureState';
 import { getSourceUrls } from '../sources/sourceUrls';
-import { getIstanbulDate } from '../text/isoDates';
 import {
   checkDocuments,
   commitChangeSets,

@@ -1,9 +1,9 @@
 import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
+import { getIsoYear, getIstanbulDate } from '../../../domain/isoDates';
 import { removeDuplicates } from '../announcements/extraction/collections';
 import { loadHtml } from '../html/loadHtml';
 import type { JobContext } from '../jobs/FederationJob';
-import { getIsoYear, getIstanbulDate } from '../text/isoDates';
 import { canonicalizeUrl } from './canonicalUrl';
 import { captureError } from './errors';
 import { assertNotRedirectedHome, fetchHomePage } from './homePage';

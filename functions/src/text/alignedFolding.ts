@@ -26,3 +26,8 @@ function foldCharacter(character: string): string {
 export function foldAligned(text: string): string {
   return text.replace(NON_ASCII_CHARACTER, foldCharacter).toLowerCase();
 }
+
+/** Equal for two spellings of a name that differ in case, diacritics, spacing or punctuation. */
+export function getNameKey(name = ''): string {
+  return foldAligned(name).replace(/[^\p{L}\d]/gu, '');
+}

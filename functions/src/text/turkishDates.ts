@@ -1,10 +1,11 @@
 import { tz, TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subMinutes } from 'date-fns/subMinutes';
+import { getIsoYear, getIstanbulDate } from '../../../domain/isoDates';
 import type { IsoDate, Timestamp } from '../../../domain/primitives';
 import { foldText } from '../../../domain/turkishText';
 import { findDateMentions, type DateMention, type DateParts } from './dateMentions';
-import { createIsoDate, getIsoYear, getIstanbulDate, ISTANBUL_TIME_ZONE } from './isoDates';
+import { createIsoDate, ISTANBUL_TIME_ZONE } from './isoDates';
 
 export interface DateRange {
   startDate: IsoDate;

@@ -1,5 +1,5 @@
 import type { FederationEvent } from '../../../domain/event';
-import { shiftDate } from '../../../lib/calendar/localDates';
+import { shiftDate } from '../../../domain/isoDates';
 import { createCatalogScenarios, waitForRetry, waitForSync } from '../catalogStates';
 import {
   createButtonSteps,

@@ -1,7 +1,7 @@
 import { createStoredEntry } from '../../../dev/preview/previewSession';
 import type { Announcement } from '../../../domain/announcement';
 import type { FederationEvent } from '../../../domain/event';
-import { shiftDate } from '../../../lib/calendar/localDates';
+import { shiftDate } from '../../../domain/isoDates';
 import { MAX_SCHEDULED_COUNT } from '../../../lib/reminders/schedulePlan';
 import {
   createAnnouncementReminder,

@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
+import { countDaysBetween, shiftDate } from '../../../domain/isoDates';
 import { formatEventDates } from '../../../lib/calendar/eventDates';
-import { countDaysBetween, formatFullDate, shiftDate } from '../../../lib/calendar/localDates';
+import { formatFullDate } from '../../../lib/calendar/localDates';
 import { createI18n } from '../../../lib/i18n/createI18n';
 import { createFormatters } from '../../../lib/i18n/formatters';
 import { installPlannerClock } from '../../support/plannerSetup';

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { shiftDate } from '../../../lib/calendar/localDates';
+import { shiftDate } from '../../../domain/isoDates';
 import { LICENCE_STORE } from '../../../lib/licence/licence';
 import { createAnnouncementReminder, REMINDERS_STORE } from '../../../lib/reminders/storedReminders';
 import { buildLicence } from '../../support/plannerRecords';

@@ -1,6 +1,6 @@
 import type { Announcement } from '../../../../domain/announcement';
+import { getIstanbulDate } from '../../../../domain/isoDates';
 import type { Timestamp } from '../../../../domain/primitives';
-import { getIstanbulDate } from '../../text/isoDates';
 import { redactPersonalData } from '../../text/redaction';
 import { splitParagraphs } from '../../text/sentences';
 import type { SourceSection } from '../article';

@@ -1,6 +1,6 @@
+import { countDaysBetween } from '../../../../domain/isoDates';
 import type { IsoDate } from '../../../../domain/primitives';
 import { foldAligned } from '../../text/alignedFolding';
-import { countDaysBetween } from '../../text/isoDates';
 import { findDates } from '../../text/turkishDates';
 import { getDatedStatements } from './datedStatements';
 import { DEADLINE_KINDS, getDeadlineKind, type DeadlineKind } from './deadlineRules';

@@ -1,6 +1,6 @@
 import type { FederationEvent } from '../../../../domain/event';
+import { getIsoYear } from '../../../../domain/isoDates';
 import { createRecordId } from '../../hash';
-import { getIsoYear } from '../../text/isoDates';
 import { getExactKey, type ListedEvent } from '../events/listedEvent';
 
 export type EventRecord = Omit<FederationEvent, 'updatedAt'>;

@@ -1,15 +1,10 @@
 import type { FederationEvent } from '../../../../domain/event';
 import { groupBy } from '../../groupBy';
-import {
-  getEditionKey,
-  getExactKey,
-  getIdentityKey,
-  getTextKey,
-  type ListedEvent,
-} from '../events/listedEvent';
+import { getNameKey } from '../../text/alignedFolding';
+import { getEditionKey, getExactKey, getIdentityKey, type ListedEvent } from '../events/listedEvent';
 
 function getNameAndDatesKey({ name, startDate, endDate }: ListedEvent): string {
-  return `${getTextKey(name)}|${startDate}|${endDate}`;
+  return `${getNameKey(name)}|${startDate}|${endDate}`;
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { FederationEvent } from '../../../../domain/event';
-import { getIstanbulDate } from '../../text/isoDates';
+import { getIstanbulDate } from '../../../../domain/isoDates';
 import { getExactKey, removeDuplicateEvents } from '../events/listedEvent';
 import type { CalendarState } from './calendarState';
 import { createEventRecord, hasChanged, updateEventRecord, type EventRecord } from './eventRecords';

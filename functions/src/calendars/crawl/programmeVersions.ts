@@ -1,6 +1,6 @@
 import type { FederationEvent } from '../../../../domain/event';
+import { countDaysBetween } from '../../../../domain/isoDates';
 import type { IsoDate } from '../../../../domain/primitives';
-import { countDaysBetween } from '../../text/isoDates';
 import { getEditionKey, getExactKey, type ListedEvent } from '../events/listedEvent';
 import type { Programme } from './readProgrammes';
 

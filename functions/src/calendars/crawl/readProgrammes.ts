@@ -1,10 +1,10 @@
+import { getIsoYear, getIstanbulDate } from '../../../../domain/isoDates';
 import { getDownloadUrl } from '../../documents/links/fileUrls';
 import { detectFileFormat } from '../../documents/text/fileFormat';
 import type { JobContext } from '../../jobs/FederationJob';
 import { canonicalizeUrl } from '../../sources/canonicalUrl';
 import { captureError } from '../../sources/errors';
 import { assertNotRedirectedHome } from '../../sources/homePage';
-import { getIsoYear, getIstanbulDate } from '../../text/isoDates';
 import type { EventExtraction } from '../events/extractEvents';
 import { extractCalendar } from '../extractCalendar';
 import type { CalendarState } from './calendarState';

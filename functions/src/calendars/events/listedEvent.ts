@@ -1,19 +1,14 @@
 import type { FederationEvent } from '../../../../domain/event';
+import { getIsoYear } from '../../../../domain/isoDates';
 import { groupBy } from '../../groupBy';
-import { foldAligned } from '../../text/alignedFolding';
-import { getIsoYear } from '../../text/isoDates';
+import { getNameKey } from '../../text/alignedFolding';
 
 /** An event as a programme lists it. */
 export type ListedEvent = Pick<FederationEvent, 'name' | 'startDate' | 'endDate' | 'place'>;
 
-/** Ignores letter case, diacritics, spacing and punctuation, which differ between revisions and formats. */
-export function getTextKey(text = ''): string {
-  return foldAligned(text).replace(/[^\p{L}\d]/gu, '');
-}
-
 /** Stays the same when the event moves to other dates. */
 export function getIdentityKey({ name, place }: ListedEvent): string {
-  return `${getTextKey(name)}|${getTextKey(place)}`;
+  return `${getNameKey(name)}|${getNameKey(place)}`;
 }
 
 /** Tells this year's edition of a yearly event from next year's. */

@@ -1,6 +1,6 @@
+import { getIsoYear } from '../../../../domain/isoDates';
 import type { IsoDate } from '../../../../domain/primitives';
 import { findDateMentions, maskDateMentions } from '../../text/dateMentions';
-import { getIsoYear } from '../../text/isoDates';
 
 /** The year of a programme, or the two years of its season. */
 export interface Period {

@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../../text/isoDates';
+import { countDaysBetween } from '../../../../domain/isoDates';
 import { resolveDateRange, type DateRange } from '../../text/turkishDates';
 import { findMaximum } from '../findMaximum';
 import { MAX_COLUMN_COUNT } from '../tables/table';

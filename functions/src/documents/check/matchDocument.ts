@@ -1,5 +1,5 @@
+import { getNameKey } from '../../text/alignedFolding';
 import { getLinkKey, type DocumentLink } from '../links/extractDocumentLinks';
-import { getTitleKey } from '../links/titles';
 import type { DocumentListing } from './crawlIndexPages';
 import type { Download } from './downloadDocument';
 import type { TrackedDocument } from './trackedDocuments';
@@ -9,11 +9,11 @@ function findByUniqueTitle(
   documents: TrackedDocument[],
   listing: DocumentListing,
 ): TrackedDocument | undefined {
-  const titleKey = getTitleKey(link.title);
+  const titleKey = getNameKey(link.title);
   const listedLinks = [...listing.documentsByLinkKey.values()].filter(
-    (other) => getTitleKey(other.title) === titleKey,
+    (other) => getNameKey(other.title) === titleKey,
   );
-  const titleMatches = documents.filter(({ record }) => getTitleKey(record.title) === titleKey);
+  const titleMatches = documents.filter(({ record }) => getNameKey(record.title) === titleKey);
   const candidates =
     titleMatches.length > 1 ? titleMatches.filter(({ record }) => !record.removedAt) : titleMatches;
   return listedLinks.length === 1 && candidates.length === 1 ? candidates[0] : undefined;

@@ -3,6 +3,7 @@ import { getLinkedFileFormat } from '../../html/fileLinks';
 import { loadHtml } from '../../html/loadHtml';
 import type { Resource } from '../../http/HttpClient';
 import { canonicalizeUrl } from '../../sources/canonicalUrl';
+import { getNameKey } from '../../text/alignedFolding';
 import { DocumentTooLargeError } from '../text/errors';
 import { getDownloadUrl, isDocumentFileUrl, isOtherFileUrl } from './fileUrls';
 import { extractTitledLinks, type TitledLink } from './titledLinks';
@@ -13,7 +14,7 @@ import {
   getTitleSubject,
   namesSingleCompetition,
 } from './titleRules';
-import { cleanTitle, getFileNameTitle, getTitleKey } from './titles';
+import { cleanTitle, getFileNameTitle } from './titles';
 
 const MAX_LINK_COUNT = 500;
 const SOCIAL_HOST =
@@ -66,7 +67,7 @@ function readPageLink({
 /** A link text that is missing or cut short can still lead to a page whose URL has the whole name. */
 function readPageLinkBySlug(link: TitledLink): DocumentLink | undefined {
   const slugTitle = getFileNameTitle(link.url);
-  const isPartOfSlug = getTitleKey(slugTitle).startsWith(getTitleKey(link.title));
+  const isPartOfSlug = getNameKey(slugTitle).startsWith(getNameKey(link.title));
   if (link.isBoilerplate || !isPartOfSlug || !endsWithNormativeNoun(slugTitle) || !slugTitle.includes(' '))
     return undefined;
   const document = readPageLink({ ...link, title: slugTitle });

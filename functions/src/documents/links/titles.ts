@@ -66,8 +66,3 @@ export function getFileNameTitle(url: string): string {
   const words = cleanTitle(fileName.replace(/\.\w{3,4}$/, '')).replace(/[-_+]+/g, ' ');
   return cleanTitle(words.replace(/\b(?=[a-f]*\d)[\da-f]{6,}\b|\d{5,}|\(\d\)/g, ''));
 }
-
-/** Equal for two spellings of a title that differ in case, diacritics, spacing or punctuation. */
-export function getTitleKey(title: string): string {
-  return foldAligned(title).replace(/[^\p{L}\d]/gu, '');
-}

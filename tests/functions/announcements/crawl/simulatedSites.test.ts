@@ -3,8 +3,8 @@ import type { ItemTruth } from '../../../../dev/sites/announcements/itemControls
 import type { Platform } from '../../../../dev/sites/siteProfiles';
 import { startSites } from '../../../../dev/sites/startSites';
 import type { Announcement } from '../../../../domain/announcement';
+import { getIstanbulDate } from '../../../../domain/isoDates';
 import { announcementJob } from '../../../../functions/src/announcements/crawl/announcementJob';
-import { getIstanbulDate } from '../../../../functions/src/text/isoDates';
 import { createCrawlContext, listAnnouncements } from './support/crawlSetup';
 
 const PLATFORMS: Platform[] = [

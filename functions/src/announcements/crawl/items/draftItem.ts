@@ -1,6 +1,6 @@
+import { getIstanbulDate } from '../../../../../domain/isoDates';
 import type { Timestamp } from '../../../../../domain/primitives';
 import { captureError } from '../../../sources/errors';
-import { getIstanbulDate } from '../../../text/isoDates';
 import { choosePublicationTime } from '../../extraction/publicationTime';
 import { sanitizeArticle } from '../content/articleContent';
 import { readItemPage } from '../content/itemPage';

@@ -1,9 +1,9 @@
+import { getIsoYear, getIstanbulDate } from '../../../../../domain/isoDates';
 import { canonicalizeUrl } from '../../../sources/canonicalUrl';
 import { getSourceSection } from '../../../sources/menuLinks';
 import type { AnnouncementSource, RegistryEntry } from '../../../sources/registry';
 import type { DiscoveredSource } from '../../../sources/sourceCandidates';
 import { getRolledOverUrls } from '../../../sources/yearRollover';
-import { getIsoYear, getIstanbulDate } from '../../../text/isoDates';
 import type { SourceSection } from '../../article';
 
 export type CrawlSource = AnnouncementSource & {

@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
+import { getIstanbulDate } from '../../../../../domain/isoDates';
 import type { IsoDate } from '../../../../../domain/primitives';
-import { getIstanbulDate } from '../../../text/isoDates';
 import { EXTRACTOR_VERSION } from '../../extraction/contentHash';
 import type { CrawlRun } from '../CrawlRun';
 import type { ScheduleEntry } from '../state/crawlState';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { announcementSchema } from '../../../../../domain/announcement';
+import { getIstanbulDate } from '../../../../../domain/isoDates';
 import { isoDateSchema, type Timestamp } from '../../../../../domain/primitives';
 import { createRecordId } from '../../../hash';
 import { canonicalizeUrl } from '../../../sources/canonicalUrl';
-import { getIstanbulDate } from '../../../text/isoDates';
 import { INLINE_ITEM_FRAGMENT_PREFIX, SOURCE_SECTIONS, type Article } from '../../article';
 import { computeContentHash } from '../../extraction/contentHash';
 import { getTextKey } from '../../extraction/titleText';

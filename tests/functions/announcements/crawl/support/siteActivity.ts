@@ -2,7 +2,7 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 import type { SimulatedSite } from '../../../../../dev/sites/createSite';
 import type { Random } from '../../../../../dev/sites/random';
 import { CATEGORIES } from '../../../../../domain/announcement';
-import { getIstanbulDate } from '../../../../../functions/src/text/isoDates';
+import { getIstanbulDate } from '../../../../../domain/isoDates';
 import { listAnnouncements, type CrawlContext } from './crawlSetup';
 
 const OUTAGE_KINDS = ['down', 'challenge', 'maintenance', 'blocked'] as const;

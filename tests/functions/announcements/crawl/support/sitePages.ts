@@ -1,4 +1,4 @@
-import { getIstanbulDate } from '../../../../../functions/src/text/isoDates';
+import { getIstanbulDate } from '../../../../../domain/isoDates';
 
 export interface Post {
   path: string;
