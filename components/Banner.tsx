@@ -31,7 +31,14 @@ export function Banner({ icon, title, message, tone = 'accentText', action }: Ba
             </AppText>
           ) : null}
         </View>
-        {action && <Button {...action} variant="text" color={tone} style={styles.action} />}
+        {action && (
+          <Button
+            {...action}
+            variant="text"
+            color={tone}
+            style={[styles.action, !message && styles.inlineAction]}
+          />
+        )}
       </View>
     </View>
   );
@@ -43,12 +50,12 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   inlineContent: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
   },
   texts: { flexShrink: 1, gap: 2, paddingVertical: 12 },
   textsAboveAction: { paddingBottom: 0 },
+  inlineAction: { alignSelf: 'center' },
   action: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
 });

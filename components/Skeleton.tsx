@@ -7,7 +7,7 @@ import { useColors } from '../contexts/ThemeContext';
 import { Card, CardGroup } from './Card';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_MIN_OPACITY = 0.55;
+const PULSE_MIN_OPACITY = 0.65;
 
 export function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }) {
   return (

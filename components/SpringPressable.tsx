@@ -27,9 +27,10 @@ export function SpringPressable({
   ...pressableProps
 }: SpringPressableProps) {
   const { device } = useAppModel().services;
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   const pressProgress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? DISABLED_OPACITY : Math.min(1, 1 - pressProgress.get() * PRESSED_OPACITY_LOSS),
+    opacity: isDimmed ? DISABLED_OPACITY : Math.min(1, 1 - pressProgress.get() * PRESSED_OPACITY_LOSS),
     transform: [{ scale: 1 - pressProgress.get() * (1 - pressedScale) }],
   }));
 

@@ -47,7 +47,7 @@ export function ToastHost() {
         entering={FadeInDown}
         style={[
           styles.toast,
-          { backgroundColor: colors.surfaceRaised, boxShadow: `0 6px 24px ${colors.backdrop}` },
+          { backgroundColor: colors.surfaceRaised, boxShadow: `0 8px 20px -8px ${colors.backdrop}` },
         ]}
       >
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'danger' : 'success'} />

@@ -96,7 +96,7 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 export const TEXT_STYLES = {
   display: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 58, lineHeight: 64, letterSpacing: -1.5 },
   screenTitle: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
-  heading: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 22, lineHeight: 27, letterSpacing: -0.3 },
+  heading: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 22, lineHeight: 27 },
   cardTitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 21 },
   label: { fontFamily: FONT_FAMILIES.bold, fontSize: 14.5, lineHeight: 20 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 14.5, lineHeight: 21 },

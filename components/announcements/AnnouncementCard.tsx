@@ -55,10 +55,12 @@ export const AnnouncementCard = memo(function AnnouncementCard({
               <AppText variant="label" style={styles.branchName}>
                 {federation?.branchName}
               </AppText>
-              <AppText variant="caption" color="textMuted">
-                {publicationLabel}
-              </AppText>
-              <UnreadDot announcement={announcement} />
+              <View style={styles.publication}>
+                <AppText variant="caption" color="textMuted">
+                  {publicationLabel}
+                </AppText>
+                <UnreadDot announcement={announcement} />
+              </View>
             </View>
           </View>
           <View style={styles.texts}>
@@ -84,6 +86,7 @@ const styles = StyleSheet.create({
   byline: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: 36 },
   bylineTexts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 9 },
   branchName: { flexShrink: 1 },
+  publication: { flexDirection: 'row', alignItems: 'center', gap: 9 },
   unreadDot: { width: 8, height: 8, borderRadius: 4 },
   texts: { gap: 3 },
   saveButton: { position: 'absolute', top: 8, right: 5 },

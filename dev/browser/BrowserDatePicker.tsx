@@ -49,7 +49,7 @@ function DayCell({ day, value, minimumDate = '', onChange }: DatePickerProps & {
 
 /** Stands in for the iOS inline calendar. */
 export function BrowserDatePicker(props: DatePickerProps) {
-  const { formatDate, toUpperCase } = useFormatters();
+  const { formatDate, formatShortWeekday, toUpperCase } = useFormatters();
   const [month, setMonth] = useState(() => startOfMonth(props.value ? parseISO(props.value) : new Date()));
   const weekStarts = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: 1 });
 
@@ -77,7 +77,7 @@ export function BrowserDatePicker(props: DatePickerProps) {
       <View style={styles.row}>
         {listWeekDays(startOfISOWeek(month)).map((day) => (
           <AppText key={day.getDay()} variant="tabLabel" color="textMuted" isCentered style={styles.cell}>
-            {toUpperCase(formatDate(day, 'EEE'))}
+            {toUpperCase(formatShortWeekday(getLocalDate(day)))}
           </AppText>
         ))}
       </View>

@@ -32,7 +32,7 @@ function createListScenarios(path: string): Scenario[] {
       async reachState({ page, waitForFirstSync, pressButton, t }) {
         await waitForFirstSync();
         await pressButton(t('common.filter'));
-        await page.getByRole('checkbox', { name: 'Atletizm' }).click();
+        await page.getByRole('checkbox', { name: 'Atletizm' }).dispatchEvent('click');
       },
     },
     {
