@@ -85,5 +85,5 @@ export function FollowList({ header }: { header?: ReactNode }) {
 
 const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
-  searchField: { flexGrow: 1, flexBasis: 210 },
+  searchField: { flexGrow: 1, flexBasis: 190 },
 });
