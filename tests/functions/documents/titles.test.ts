@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { classifyKind } from '../../../functions/src/documents/links/titleRules';
+import { classifyKind, getTitleSubject } from '../../../functions/src/documents/links/titleRules';
 import { cleanTitle } from '../../../functions/src/documents/links/titles';
 
 test.each([
@@ -9,6 +9,7 @@ test.each([
   '📄 Gözlemci Talimatı 340 KB',
   'Gözlemci Talimatı (Onay Tarihi: 3 Mart 2026)',
   'Gözlemci Talimatı – Yürürlük tarihi 03.03.2026',
+  'Gözlemci Talimatı 03.03.2026 tarih ve 118 sayılı Bakanlık Oluru',
   '03.03.2026 Gözlemci Talimatı',
   '12- Gözlemci Talimatı',
   'Dosyayı Görüntüle: Gözlemci Talimatı',
@@ -64,3 +65,10 @@ test.each([
 ])('classifies "%s" as a regulation', (title) => {
   expect(classifyKind(title)).toBe('regulation');
 });
+
+test.each(['Teşkilat Şeması', 'İletişim Bilgileri', 'Faal Hakemler 2027', 'Türkiye Rekorları'])(
+  '"%s" names no normative text',
+  (title) => {
+    expect(getTitleSubject(title)).toBe('other');
+  },
+);

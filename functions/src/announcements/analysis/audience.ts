@@ -1,13 +1,32 @@
 import { joinPatterns } from '../../text/patterns';
 import type { SourceSection } from '../article';
-import { COACH, COURSE, EXAM, OTHER_AUDIENCE, PROMOTION, REFEREE, RENEWAL, SEMINAR } from './vocabulary';
+import {
+  COACH,
+  COURSE,
+  EXAM,
+  FITNESS_TEST,
+  OTHER_AUDIENCE,
+  PROMOTION,
+  REFEREE,
+  RENEWAL,
+  SEMINAR,
+} from './vocabulary';
 
 export interface Audience {
   hasCoaches: boolean;
   hasReferees: boolean;
 }
 
-const ACTIVITIES = [SEMINAR, RENEWAL, PROMOTION, COURSE, EXAM, /\b(?:gorevlendir|atama)/];
+const ACTIVITIES = [
+  SEMINAR,
+  RENEWAL,
+  PROMOTION,
+  COURSE,
+  EXAM,
+  FITNESS_TEST,
+  /\bklasman/,
+  /\b(?:gorevlendir|atama|musaitlik|uygunluk bildir)/,
+];
 
 /** Wording that federations use only for coaches when they name no audience. */
 const IMPLIED_COACH_ACTIVITY = joinPatterns(
@@ -22,11 +41,15 @@ function findNamedAudience(text: string): Audience | undefined {
   return audience.hasCoaches || audience.hasReferees ? audience : undefined;
 }
 
-/** Reads the audience from the first sentence that has both an audience and the title's activity. */
+/** Reads the audience from the first sentence that has both an audience and the title's activity, or else from the opening one. */
 function findLeadAudience(title: string, leadSentences: string[]): Audience | undefined {
   const titleActivity = ACTIVITIES.find((activity) => activity.test(title));
-  return leadSentences
-    .filter((sentence) => titleActivity?.test(sentence))
+  if (!titleActivity) return undefined;
+  const activitySentences = leadSentences.filter((sentence) => titleActivity.test(sentence));
+  return [
+    ...activitySentences,
+    ...leadSentences.slice(0, 1).filter((sentence) => !OTHER_AUDIENCE.test(sentence)),
+  ]
     .map(findNamedAudience)
     .find(Boolean);
 }

@@ -27,6 +27,8 @@ const MAX_MATCHED_LENGTH = 500;
 const COACH_CATEGORY_RULES: [Category, RegExp][] = [
   ['general', /\b(?:egitim|antrenor|egitmen)\w* (?:talimat|yonetmeli|yonerge)/],
   ['level', PROMOTION],
+  // A certificate on the strength of a degree is an equivalence.
+  ['level', /\bmezun.{0,30}\bbelge/],
   ['seminar', SEMINAR],
   ['seminar', RENEWAL],
   ['seminar', /\b(?:antrenor|egitmen)\w* gelisim/],

@@ -65,7 +65,7 @@ export const TRAILING_LABEL = new RegExp(
 
 /** "…'ye kadar", also after an hour or "mesai bitimine". */
 export const UNTIL =
-  /^(?:[^a-z]{0,20}(?:(?:tarih|gun|saat|mesai|biti[ms]|sonu|aksam|gece|yarisi|ogle|dahil|tsi)[a-z]*|[yn]?[ae])\b){0,8}[^a-z]{0,20}(?:kadar|dek|degin)/;
+  /^(?:[^a-z]{0,20}(?:(?:tarih|gun|saat|mesai|biti[ms]|sonu|aksam|gece|yarisi|ogle|dahil|tsi)[a-z]*|bu|[yn]?[ae])\b){0,8}[^a-z]{0,20}(?:kadar|dek|degin)/;
 export const BETWEEN = /^.{0,15}arasi|^ tarihlerinde/;
 export const CONTINUES = /^.{0,40}?kadar (?:surecek|devam ed|ertelen)/;
 export const CLOSES =

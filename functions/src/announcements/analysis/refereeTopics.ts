@@ -1,5 +1,5 @@
 import type { RefereeTopic } from '../../../../domain/announcement';
-import { COURSE, EXAM, PROMOTION, RENEWAL, RULES_OF_PLAY, SEMINAR } from './vocabulary';
+import { COURSE, EXAM, FITNESS_TEST, PROMOTION, RENEWAL, RULES_OF_PLAY, SEMINAR } from './vocabulary';
 
 /** The first rule that matches gives the topic. */
 const TOPIC_RULES: [RefereeTopic, RegExp][] = [
@@ -7,16 +7,14 @@ const TOPIC_RULES: [RefereeTopic, RegExp][] = [
   ['seminar', /\bvize.{0,80}\bterfi/],
   ['promotion', PROMOTION],
   ['seminar', RENEWAL],
-  ['course', /\baday\w* (?:\S+ ){0,4}(?:kurs|egitim|sinav)/],
+  // A candidate for a national or international grade is a referee already.
+  ['course', /(?<!(?:ulusal|uluslararasi) hakem )\baday\w* (?:\S+ ){0,4}(?:kurs|egitim|sinav|sertifika)/],
   ['seminar', SEMINAR],
   ['other', /\b(?:kurulu|komitesi|mhg?k) (?:baskani |uyeleri )?(?:atandi|atamalari$)/],
   ['promotion', /\bkokart/],
   ['assignment', /\b(?:gorevlendir|atama|atan(?:di|an|mis)|tebligat)/],
   ['promotion', /\b(?:klasman|yukselme|cooper)/],
-  [
-    'promotion',
-    /\b(?:atletik|fiziksel|fiziki|kondisyon|kosu|fitness|yeterlilik|performans) (?:\S+ )?(?:test|sinav)/,
-  ],
+  ['promotion', FITNESS_TEST],
   ['promotion', /\b(?:ulusal|uluslararasi|milli|bolge) (?:\S+ )?hakem\w* (?:kurs|sinav|aday)/],
   ['course', /\b(?:kurs|yetistirme|hakem(?:lik)? (?:alim|olmak|basvuru|aday)|temel egitim)/],
   ['seminar', COURSE],

@@ -61,6 +61,9 @@ export const PROMOTION = joinPatterns(
   /\b(?:kademe|derece|kategori|klasman|seviye)\w* (?:yuksel|atlama|gecis|ilerleme)/,
 );
 
+export const FITNESS_TEST =
+  /\b(?:atletik|fiziksel|fiziki|kondisyon|kosu|fitness|yeterlilik|performans) (?:\S+ )?(?:test|sinav)/;
+
 /** "Kuraları" are draws, and "kuralları" are rules. */
 export const RULES_OF_PLAY = joinPatterns(
   /\b(?:oyun|yaris|yarisma|musabaka|teknik|puanlama|degerlendirme) kural(?!ar)/,

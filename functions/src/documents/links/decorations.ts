@@ -44,6 +44,8 @@ export const TRAILING_DECORATIONS = [
   new RegExp(
     String.raw`(?<=(?:talimati|meligi|gesi|statusu?|kanunu|kurallari|[\d)])[ -]{1,3})(?:${CATEGORY}|talimat|yonetmelik|belge|yeni)$`,
   ),
+  // The reference of the approval.
+  new RegExp(String.raw`\b${DATE} tarih(?:li)? (?:ve )?\S+ sayili (?:\w+ ){0,2}(?:olur|onay|karar)\w*$`),
   /[([]yeni!?[)\]]$/,
   // The hash that an upload puts after a file name.
   / (?=\d*[a-f])(?=[a-f]*\d)[\da-f]{8,}$/,

@@ -38,6 +38,9 @@ const SUBJECT_NOUNS: [TitleSubject, RegExp][] = [
       // Lists and reports
       'liste(?:si|leri?)?|rapor(?:u|lari?)?|sonuc(?:u|lari?)|tutana(?:gi|klari)|cizelgesi|siralamasi',
       'takvimi?|programi|fiksturu?|bilanco(?:su)?|butcesi|plani|ucretleri?|bedelleri|kararlari|uyeleri',
+      '(?:antrenor|hakem|kulup|temsilci|delege)ler(?:i|imiz)?(?=[^a-z]*$)|sporculari?(?=[^a-z]*$)',
+      // About the federation
+      'semasi|logo(?:su|lari?)?|kurumsal kimlik|bilgileri|numaralari|tarihce(?:si)?|katalogu|afisi|haritasi|rekorlari',
       // Teaching material
       'test(?:i|leri)?|sorulari?|sunumu?|videolari?|brosuru?|dergisi|bulteni',
       // News

@@ -129,3 +129,20 @@ describe('a title that does not settle the label', () => {
     });
   });
 });
+
+test.each([
+  ['Yeni Sezon Klasman Listeleri', 'Hakem ve gözlemci klasmanları ektedir.', 'promotion'],
+  ['Fiziksel Yeterlilik Testi Sonuçları', 'Hakemlerimizin dereceleri ektedir.', 'promotion'],
+  ['2027 Vize Semineri', 'Tüm hakemlerin katılımı zorunludur.', 'seminar'],
+  ['Genel Klasman Belli Oldu', 'Sporcular hakemlerin gözetiminde yarıştı.', undefined],
+])('the opening sentence settles the referee topic of "%s"', (title, body, expected) => {
+  expect(analyzeTitle(title, { body }).refereeTopic).toBe(expected);
+});
+
+test('an exam for international referee candidates is a promotion', () => {
+  expect(analyzeTitle('Uluslararası Hakem Adayları Dil Sınavı').refereeTopic).toBe('promotion');
+});
+
+test('a coaching certificate for graduates is an equivalence', () => {
+  expect(analyzeTitle('Fakülte Mezunlarına Antrenörlük Belgesi Verilmesi').category).toBe('level');
+});

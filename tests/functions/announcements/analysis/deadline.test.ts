@@ -10,6 +10,7 @@ function getDeadline(
 
 test.each([
   'Kurs 20-25 Mart 2027 tarihlerinde yapılacaktır. Son başvuru tarihi: 12.03.2027',
+  'Formun 12 Mart 2027 tarihine (bu tarih dahil) kadar doldurulması rica olunur.',
   'SON KAYIT TARİHİ VE SAATİ : 12 MART 2027 17:00',
   'Başvurular 2-12 Mart tarihleri arasında alınacak olup kurs Van’da düzenlenecektir.',
   'Son başvuru tarihi 12 Mart 2027 olan kurs Van’da yapılacaktır.',
