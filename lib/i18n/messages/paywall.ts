@@ -57,7 +57,7 @@ export const paywallMessages = {
     purchase: 'Get Premium',
     purchasing: 'Waiting for the store',
     restore: 'Restore',
-    renewalTerms: 'Renews automatically until you cancel.',
+    renewalTerms: 'Your plan renews automatically until you cancel.',
     success: 'Premium is on',
     alreadyPremium: 'You have Premium',
     active: 'Your subscription is active',
