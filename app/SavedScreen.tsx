@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -28,15 +29,16 @@ function UnsaveAction() {
 
 function SavedRow({ announcement }: { announcement: Announcement }) {
   const { toggleSaved } = useSavedAnnouncement(announcement);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <View style={LIST_ITEM_STYLE}>
-      {/* The key stops a recycled row from inheriting the swiped-open position. */}
       <Swipeable
-        key={announcement.id}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         renderRightActions={() => <UnsaveAction />}
         onSwipeableOpen={toggleSaved}
       >
-        <AnnouncementCard announcement={announcement} />
+        <AnnouncementCard announcement={announcement} isSwiping={isSwiping} />
       </Swipeable>
     </View>
   );
@@ -61,7 +63,8 @@ export function SavedScreen({ navigation }: StackScreenProps<'Saved'>) {
         <FlashList
           data={savedItems}
           keyExtractor={({ announcementId }) => announcementId}
-          renderItem={({ item }) => <SavedRow announcement={item.snapshot} />}
+          // The key stops a recycled row from inheriting the swiped-open position.
+          renderItem={({ item }) => <SavedRow key={item.announcementId} announcement={item.snapshot} />}
           ListFooterComponent={
             <AppText variant="caption" color="textMuted" isCentered>
               {t('feed.saved.swipeHint')}

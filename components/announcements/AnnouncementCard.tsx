@@ -35,19 +35,29 @@ function UnreadDot({ announcement }: { announcement: Announcement }) {
   );
 }
 
+interface AnnouncementCardProps {
+  announcement: Announcement;
+  /** The card follows the finger during a swipe, so the release would otherwise count as a tap. */
+  isSwiping?: boolean;
+}
+
 /** Its parts subscribe to their own saved and read state, so a change to one card re-renders no other. */
 export const AnnouncementCard = memo(function AnnouncementCard({
   announcement,
-}: {
-  announcement: Announcement;
-}) {
+  isSwiping,
+}: AnnouncementCardProps) {
   const { id, federationId, title, summary } = announcement;
   const federation = useFederation(federationId);
   const publicationLabel = usePublicationLabel(announcement, 'relative');
   const openAnnouncement = useOpenAnnouncement();
+
+  function handlePress(): void {
+    if (!isSwiping) openAnnouncement(id);
+  }
+
   return (
     <View>
-      <SpringPressable role="link" pressedScale={0.98} onPress={() => openAnnouncement(id)}>
+      <SpringPressable role="link" pressedScale={0.98} onPress={handlePress}>
         <Card style={styles.card}>
           <View style={styles.byline}>
             <FederationTile federationId={federationId} size={32} />

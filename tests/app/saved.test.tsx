@@ -58,6 +58,16 @@ test('a swipe unsaves the announcement', async () => {
   expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
+test('the release of a swipe does not open the announcement', async () => {
+  await saveAnnouncement();
+  await openSaved();
+  await runAndFlush(() => fireEvent(screen.getByText('Vize semineri'), 'swipeableOpenStartDrag'));
+
+  await pressText('Vize semineri');
+
+  expect(screen.queryByText('Open original')).toBeNull();
+});
+
 test('undo restores an unsaved announcement', async () => {
   await saveAnnouncement();
   await openSaved();
