@@ -93,6 +93,9 @@ export async function openSession({ browser, url, backendAddress }: Preview, opt
     },
   );
 
+  // A development bundle opens Metro's sockets, which the static server does not have.
+  await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+
   const page = await context.newPage();
   const consoleErrors: string[] = [];
   page.on('pageerror', ({ message }) => consoleErrors.push(message));

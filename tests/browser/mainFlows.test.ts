@@ -56,9 +56,10 @@ async function expectVisible(locator) {
   await expect.poll(() => locator.filter({ visible: true }).count(), { timeout: 30_000 }).toBeGreaterThan(0);
 }
 
+// The task queue remembers push ids across test files, so the published items need URLs of their own.
 test('a new announcement appears after a crawl, and stays after a restart with the backend down', async () => {
   const { page, setNetwork, waitForText } = await launchApp();
-  const { title } = sites.getSite('yuzme').publishItem();
+  const { title } = sites.getSite('yuzme').publishItem({ title: 'Olimpik havuz yeniden açıldı' });
   await runJob('announcements', 'yuzme');
   await page.reload();
   await waitForText(title);
@@ -82,7 +83,7 @@ test('acceptance check 10: a starred federation publishes, the push arrives, and
     ),
   );
 
-  const { title } = sites.getSite('yuzme').publishItem({ category: 'seminar' });
+  const { title } = sites.getSite('yuzme').publishItem({ title: 'Ek antrenör vize semineri' });
   await runJob('announcements', 'yuzme');
   await waitForBackend(() =>
     expect(expoPush.messages).toContainEqual(expect.objectContaining({ body: title })),
