@@ -1,7 +1,9 @@
+import { addMonths, differenceInCalendarDays, parseISO, setDate } from 'date-fns';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { runFederationTask } from '../../dev/emulators/runFunctions';
 import { launchBrowser, openSession } from '../../dev/preview/previewSession';
 import { startPreview } from '../../dev/preview/startPreview';
+import { getIstanbulDate } from '../../domain/isoDates';
 import { toBackendAddress } from '../../scripts/screenshots/sampleBackend';
 import { createFollowsEntry } from '../../scripts/screenshots/scenario';
 import {
@@ -130,7 +132,10 @@ test('a coach enters a licence and the Feed counts down', async () => {
   await pressButton('Back');
   await pressTab('Feed');
 
-  await expectVisible(page.getByText('days until your licence expires'));
+  const today = parseISO(getIstanbulDate(new Date()));
+  const expectedDayCount = differenceInCalendarDays(setDate(addMonths(today, 1), 15), today);
+  const countdown = page.getByRole('button', { name: 'days until your licence expires' });
+  await expectVisible(countdown.getByText(String(expectedDayCount), { exact: true }));
 });
 
 test('buying premium for a sixth star makes the install premium on the server', async () => {

@@ -1,14 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { CatalogStore } from './CatalogStore';
 import { createCatalogWrites, CURSORS_PATH } from './catalogWrites';
+import { omitUndefinedFields } from './omitUndefinedFields';
 
 /** Every catalog commit contends for `status/cursors`, so the SDK's default of 5 attempts is too few. */
 const MAX_TRANSACTION_ATTEMPTS = 15;
-
-/** The SDK's `ignoreUndefinedProperties` would also drop a map whose fields are all `undefined`. */
-function omitUndefinedFields(data: object): object {
-  return JSON.parse(JSON.stringify(data)) as object;
-}
 
 export function createFirestoreCatalogStore(firestore: Firestore, getCurrentTime: () => Date): CatalogStore {
   return {

@@ -37,8 +37,8 @@ test.each(['right-sidebar', 'header-fixed', 'menu-open'])(
 );
 
 test('keeps every section of a text that spans several containers', () => {
-  const section = (number: number) =>
+  const renderSection = (number: number) =>
     `<section><p>Madde ${number} - ${'Hüküm metni. '.repeat(number * 30)}</p></section>`;
 
-  expect(extractText(section(1) + section(9)).match(/Madde \d/g)).toEqual(['Madde 1', 'Madde 9']);
+  expect(extractText(renderSection(1) + renderSection(9)).match(/Madde \d/g)).toEqual(['Madde 1', 'Madde 9']);
 });

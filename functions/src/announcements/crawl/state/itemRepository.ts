@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import type { CatalogStore, ChangeSet, StoredDocument } from '../../../catalog/CatalogStore';
+import { omitUndefinedFields } from '../../../catalog/omitUndefinedFields';
 import { getItemKey, storedItemSchema, type StoredItem } from './storedItem';
 
 export interface ItemChange {
@@ -15,8 +16,7 @@ const aliasSchema = z.object({ itemId: z.string() });
 
 /** Compares values as the store does, which omits `undefined` fields. */
 function isStoredEqual(left: object | undefined, right: object): boolean {
-  const normalize = (value: object): unknown => JSON.parse(JSON.stringify(value));
-  return left !== undefined && isDeepStrictEqual(normalize(left), normalize(right));
+  return left !== undefined && isDeepStrictEqual(omitUndefinedFields(left), omitUndefinedFields(right));
 }
 
 /**
